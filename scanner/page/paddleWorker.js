@@ -1,0 +1,24 @@
+import { expose } from "comlink";
+import * as ort from "onnxruntime-web/wasm";
+import { findMenu } from "../layout/index.js";
+import { readLines } from "../read/index.js";
+import { loadPaddle } from "../read/paddle.js";
+import { unpack } from "./assets.js";
+
+let paddle;
+
+async function load(host) {
+  const asset = async (name) => unpack(await host.asset(name));
+  ort.env.wasm.numThreads = 1;
+  ort.env.wasm.wasmBinary = await asset("onnx-runtime");
+  return loadPaddle(ort, asset);
+}
+
+expose({
+  async scan(pixels, lang, host) {
+    const tesseract = { load: host.loadTesseract, read: host.readWithTesseract };
+    paddle ??= await load(host);
+    const lines = await readLines(pixels, lang, { paddle, tesseract }, (value) => host.onProgress(value));
+    return findMenu(lines, pixels);
+  },
+});
