@@ -14,4 +14,13 @@ CREATE TABLE checklist_items (
   checked INTEGER NOT NULL,
   sort INTEGER NOT NULL
 );
+
+-- What each recent restore replaced, as the text of a backup file cut into parts.
+CREATE TABLE safety_copies (id INTEGER PRIMARY KEY, at TEXT NOT NULL, circleName TEXT NOT NULL, size INTEGER NOT NULL);
+CREATE TABLE safety_copy_parts (
+  copyId INTEGER NOT NULL REFERENCES safety_copies ON DELETE CASCADE,
+  position INTEGER NOT NULL,
+  text TEXT NOT NULL,
+  PRIMARY KEY (copyId, position)
+);
 `;

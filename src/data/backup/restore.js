@@ -1,0 +1,28 @@
+import { setActiveEvent } from "../events.js";
+import { CLEARED_TABLES, REBUILT_TABLES } from "./format.js";
+import { readBackup } from "./read.js";
+import { addSafetyCopy, dropOldSafetyCopies } from "./safetyCopies.js";
+import { TABLES } from "./tables.js";
+
+const SAFETY_COPY_SHARE = 0.25;
+
+/**
+ * Replaces all data with a backup's, in the caller's one transaction, and returns `readBackup`'s summary.
+ * `preferences` are the current language and appearance, for the safety copy.
+ */
+export async function restoreBackup(tx, source, { preferences, onProgress = () => {} }) {
+  await addSafetyCopy(tx, { preferences, onProgress: (part) => onProgress(part * SAFETY_COPY_SHARE) });
+
+  // Sections may come in any order. SQLite checks the references at the commit, and then turns this off again.
+  await tx.run("PRAGMA defer_foreign_keys = ON");
+  for (const table of [...CLEARED_TABLES, ...REBUILT_TABLES]) await tx.run(`DELETE FROM ${table}`);
+  for (const table of Object.values(TABLES).reverse()) await table.clear(tx);
+
+  const summary = await readBackup(tx, source, {
+    onRecords: (section, records) => TABLES[section].insert(tx, records),
+    onProgress: (part) => onProgress(SAFETY_COPY_SHARE + part * (1 - SAFETY_COPY_SHARE)),
+  });
+  await setActiveEvent(tx, summary.eventId);
+  await dropOldSafetyCopies(tx);
+  return summary;
+}
