@@ -135,6 +135,19 @@ export const SECTIONS = {
     order: ["reservationId", "itemId"],
     refs: { reservationId: "reservations" },
   },
+  reservation_settings: {
+    schema: z.object({
+      eventId: id,
+      published: z.boolean(),
+      cutoffAt: instant.nullable(),
+      pageSlug: z
+        .string()
+        .regex(/^[\w-]{1,80}$/)
+        .nullable(),
+    }),
+    key: ["eventId"],
+    refs: { eventId: "events" },
+  },
   expenses: { schema: expense },
   checklist_items: { schema: checklistItem },
 };
@@ -145,5 +158,8 @@ export const REBUILT_TABLES = ["sale_lines", "daily_totals"];
 /** Tables left out of the file, which a restore empties. A cart's id may since have become a sale's on the server. */
 export const CLEARED_TABLES = ["carts"];
 
-/** Tables left out of the file, which belong to the device and outlast a restore. */
-export const DEVICE_TABLES = ["secrets", "usage_counts", "safety_copies", "safety_copy_parts"];
+/** Tables left out of the file, which belong to the device and outlast a restore, or which `resetSync` resets. */
+export const DEVICE_TABLES = [
+  ...["secrets", "usage_counts", "safety_copies", "safety_copy_parts"],
+  ...["share_sessions", "sync_state", "sync_cursors", "outbox"],
+];

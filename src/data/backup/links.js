@@ -15,7 +15,6 @@ export function createLinkCheck() {
   const events = new Map();
   const items = new Map();
   const soldAt = new Map();
-  let activeEventId = null;
 
   function addKey(set, key, place) {
     if (set.has(key)) throw new AppError("backupDuplicate", place);
@@ -26,7 +25,6 @@ export function createLinkCheck() {
     circles: (circle) => circle.own && ownCircles.push(circle),
     events: (event) => events.set(event.id, event),
     items: (item, place) => items.set(item.id, { ...item, place }),
-    settings: ({ key, value }) => key === "activeEventId" && (activeEventId = value),
     sales({ eventId, circleId, reservationId, voided }, place) {
       if (reservationId && !voided) addKey(pickups, reservationId, place);
       soldAt.set(eventId + circleId, { eventId, circleId, place });
@@ -58,18 +56,16 @@ export function createLinkCheck() {
       remember[place.section]?.(record, place);
     },
 
-    /** Returns what the confirmation shows, and the own circle's event to open. */
+    /** Returns what the confirmation shows. */
     finish() {
       if (ownCircles.length !== 1) throw new AppError("backupIncomplete", { section: "circles" });
       const broken = brokenLink();
       if (broken) throw new AppError("backupReference", broken);
       const [circle] = ownCircles;
       const own = ({ circleId }) => circleId === circle.id;
-      const ownEvents = [...events.values()].filter(own).sort((a, b) => a.date.localeCompare(b.date));
-      if (ownEvents.length === 0) throw new AppError("backupIncomplete", { section: "events" });
+      if (![...events.values()].some(own)) throw new AppError("backupIncomplete", { section: "events" });
       return {
         circle,
-        eventId: (ownEvents.find(({ id }) => id === activeEventId) ?? ownEvents.at(-1)).id,
         itemCount: [...items.values()].filter((item) => own(item) && !item.deleted).length,
         saleCount: keys.sales.size,
       };

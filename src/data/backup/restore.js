@@ -1,4 +1,4 @@
-import { setActiveEvent } from "../events.js";
+import { resetSync } from "../syncState.js";
 import { CLEARED_TABLES, REBUILT_TABLES } from "./format.js";
 import { readBackup } from "./read.js";
 import { addSafetyCopy, dropOldSafetyCopies } from "./safetyCopies.js";
@@ -22,7 +22,7 @@ export async function restoreBackup(tx, source, { preferences, onProgress = () =
     onRecords: (section, records) => TABLES[section].insert(tx, records),
     onProgress: (part) => onProgress(SAFETY_COPY_SHARE + part * (1 - SAFETY_COPY_SHARE)),
   });
-  await setActiveEvent(tx, summary.eventId);
   await dropOldSafetyCopies(tx);
+  await resetSync(tx);
   return summary;
 }
