@@ -1,0 +1,12 @@
+import { makeStyles } from "../../../theme";
+
+export const useStyles = makeStyles(({ colors }) => ({
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: 6,
+    backgroundColor: colors.primarySoft,
+  },
+  image: { width: "100%", height: "100%" },
+}));

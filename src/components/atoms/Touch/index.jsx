@@ -1,0 +1,14 @@
+import { Pressable } from "react-native";
+import { styles } from "./styles";
+
+/** The base of every control: a button by default, at least 44 pt square, that shows when it is pressed or disabled. */
+export function Touch({ style, disabled = false, ...props }) {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+    />
+  );
+}
