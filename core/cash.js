@@ -1,3 +1,4 @@
+import { LIMITS } from "./limits.js";
 import { sumOf } from "./tax.js";
 
 /** Japan's notes and coins, largest first. */
@@ -17,4 +18,12 @@ export function likelyTenders(total) {
   const roundUp = (unit) => Math.max(1, Math.ceil(total / unit)) * unit;
   const withCoins = [500, 100].map(roundUp).filter((amount) => amount > total);
   return [...new Set([...NOTES.map(roundUp), ...withCoins])].slice(0, TENDER_BUTTONS).sort((a, b) => a - b);
+}
+
+/** The amount received after a key of the pad: digits, or "erase". Null is an empty field, and 0 is a number. */
+export function pressKey(received, key) {
+  const before = String(received ?? "");
+  const digits = key === "erase" ? before.slice(0, -1) : before + key;
+  if (digits === "") return null;
+  return Number(digits) > LIMITS.amount ? received : Number(digits);
 }

@@ -24,3 +24,14 @@ export const onHand = (item, items) => wholeUnits(item, items, ({ stock }) => st
 
 /** Copies left to sell after reserved ones, never below 0. */
 export const available = (item, items) => wholeUnits(item, items, ({ stock, reserved }) => stock - reserved);
+
+/** The items that `lines` take more of than is left. A pickup may also take reserved copies. */
+export const overdrawnItems = (lines, items, isPickup) =>
+  stockMoves(lines, items).flatMap(({ itemId, qty }) => {
+    const item = items.get(itemId);
+    return qty > (isPickup ? onHand : available)(item, items) ? [item] : [];
+  });
+
+/** Whether selling an item needs an age check: it is marked 18+, or is a set that holds one that is. */
+export const isAdult = (item, items) =>
+  item.adult || Boolean(item.components?.some(({ itemId }) => items.get(itemId).adult));

@@ -1,0 +1,6 @@
+import { create } from "zustand";
+
+/** A phone app is whole once installed, and its store updates it. */
+export const useInstallation = create(() => ({ offlineReady: true, applyUpdate: null }));
+
+export function watchInstallation() {}
