@@ -5,6 +5,7 @@ import { DENOMINATIONS } from "../../../core/cash.js";
 import { LIMITS } from "../../../core/limits.js";
 import * as rule from "../../../core/schemas.js";
 import { CORRECTION_REASONS } from "../../../core/stock.js";
+import { LANGUAGES } from "../../../locales/index.js";
 
 const { id, instant, date, name, amount, taxRate } = rule;
 const MB = 1024 * 1024;
@@ -17,7 +18,7 @@ export const header = z.object({
   format: z.literal(FORMAT),
   version: z.literal(VERSION),
   exportedAt: instant,
-  language: z.enum(["ja", "en", "zh", "ko", "fr"]),
+  language: z.enum(LANGUAGES),
   appearance: z.enum(["system", "light", "dark"]),
 });
 
