@@ -22,7 +22,14 @@ export function SafetyCopies({ onRestore, onExport }) {
             title={copy.circleName}
             subtitle={t("backup.copies.before", { date })}
             onPress={() => onRestore(copy)}
-            action={<IconButton testID="copy-export" icon="share-outline" label={t("backup.copies.save", { date })} onPress={() => onExport(copy)} />}
+            action={
+              <IconButton
+                testID="copy-export"
+                icon="share-outline"
+                label={t("backup.copies.save", { date })}
+                onPress={() => onExport(copy)}
+              />
+            }
           >
             <Text bold tone="primary">
               {t("backup.copies.restore")}

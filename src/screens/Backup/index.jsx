@@ -32,7 +32,13 @@ export function BackupScreen() {
       </Card>
       <Card title={t("backup.restoreTitle")}>
         <Text>{t("backup.restoreBody")}</Text>
-        <Button soft testID="backup-restore" icon="folder-open-outline" label={t("backup.restore")} onPress={actions.restoreFile} />
+        <Button
+          soft
+          testID="backup-restore"
+          icon="folder-open-outline"
+          label={t("backup.restore")}
+          onPress={actions.restoreFile}
+        />
       </Card>
       <SafetyCopies onRestore={actions.restoreCopy} onExport={actions.exportCopy} />
       <BusyDialog progress={progress} />

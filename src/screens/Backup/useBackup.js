@@ -74,7 +74,9 @@ export function useBackup() {
   };
 
   async function restore(source) {
-    const summary = await track(t("backup.checking"), (onProgress) => db.read((tx) => readBackup(tx, source, { onProgress })));
+    const summary = await track(t("backup.checking"), (onProgress) =>
+      db.read((tx) => readBackup(tx, source, { onProgress })),
+    );
     if (!(await confirmRestore(t, summary))) return;
     const { language, appearance } = await track(t("backup.restoring"), (onProgress) =>
       db.write((tx) => restoreBackup(tx, source, { preferences: usePreferences.getState(), onProgress })),

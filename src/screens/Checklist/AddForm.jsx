@@ -24,7 +24,13 @@ export function AddForm() {
   );
   return (
     <Card>
-      <Field form={form} name="label" testID="checklist-label" label={t("checklist.label")} onSubmitEditing={() => add()} />
+      <Field
+        form={form}
+        name="label"
+        testID="checklist-label"
+        label={t("checklist.label")}
+        onSubmitEditing={() => add()}
+      />
       <Button testID="checklist-add" icon="add" label={t("checklist.add")} onPress={add} />
     </Card>
   );

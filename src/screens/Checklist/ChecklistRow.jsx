@@ -11,7 +11,9 @@ export function ChecklistRow({ item: { id, label, checked } }) {
   const { t } = useTranslation();
   const [toggle] = useAction(() => db.write((tx) => toggleChecklistItem(tx, id)));
   const [remove] = useAction(async () => {
-    if (await confirm({ title: t("checklist.deleteTitle", { label }), action: t("common.delete"), destructive: true })) {
+    if (
+      await confirm({ title: t("checklist.deleteTitle", { label }), action: t("common.delete"), destructive: true })
+    ) {
       await db.write((tx) => deleteChecklistItem(tx, id));
     }
   });
@@ -22,7 +24,15 @@ export function ChecklistRow({ item: { id, label, checked } }) {
       aria-checked={checked}
       title={label}
       onPress={toggle}
-      action={<IconButton testID="checklist-delete" icon="trash-outline" tone="danger" label={t("checklist.delete", { label })} onPress={remove} />}
+      action={
+        <IconButton
+          testID="checklist-delete"
+          icon="trash-outline"
+          tone="danger"
+          label={t("checklist.delete", { label })}
+          onPress={remove}
+        />
+      }
     >
       <Icon name={checked ? "checkbox" : "square-outline"} size={26} tone={checked ? "money" : "muted"} />
     </Row>

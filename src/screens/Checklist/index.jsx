@@ -25,7 +25,18 @@ export function ChecklistScreen() {
   const done = query.data?.filter(({ checked }) => checked).length;
 
   return (
-    <Screen footer={<Button soft testID="checklist-reset" icon="refresh" label={t("checklist.reset")} disabled={!done} onPress={reset} />}>
+    <Screen
+      footer={
+        <Button
+          soft
+          testID="checklist-reset"
+          icon="refresh"
+          label={t("checklist.reset")}
+          disabled={!done}
+          onPress={reset}
+        />
+      }
+    >
       <QueryView query={query}>
         {(items) =>
           items.length === 0 ? (

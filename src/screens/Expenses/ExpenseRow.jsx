@@ -29,7 +29,15 @@ export function ExpenseRow({ expense, onEdit }) {
         title={category}
         subtitle={details}
         onPress={onEdit}
-        action={<IconButton testID="expense-delete" icon="trash-outline" tone="danger" label={t("expenses.delete", { category, amount })} onPress={remove} />}
+        action={
+          <IconButton
+            testID="expense-delete"
+            icon="trash-outline"
+            tone="danger"
+            label={t("expenses.delete", { category, amount })}
+            onPress={remove}
+          />
+        }
       >
         <Text bold>{amount}</Text>
       </Row>

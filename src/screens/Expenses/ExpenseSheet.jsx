@@ -23,12 +23,22 @@ export function ExpenseSheet({ expense, onSaved, onClose }) {
     onSaved(values);
   }
   return (
-    <FormSheet testID="expense-save" title={t(expense.amount ? "expenses.edit" : "expenses.add")} form={form} onSave={save} onClose={onClose}>
+    <FormSheet
+      testID="expense-save"
+      title={t(expense.amount ? "expenses.edit" : "expenses.add")}
+      form={form}
+      onSave={save}
+      onClose={onClose}
+    >
       <Field form={form} name="amount" testID="expense-amount" inputMode="numeric" label={t("expenses.amount")} />
       <Labelled label={t("expenses.category")}>
         <Choice
           label={t("expenses.category")}
-          options={EXPENSE_CATEGORIES.map((value) => ({ value, label: t(`expenses.categories.${value}`), testID: `category-${value}` }))}
+          options={EXPENSE_CATEGORIES.map((value) => ({
+            value,
+            label: t(`expenses.categories.${value}`),
+            testID: `category-${value}`,
+          }))}
           value={category.value}
           onChange={category.onChange}
         />

@@ -23,7 +23,10 @@ export function Summary({ summary, years, onYear }) {
     <Card title={t("expenses.summary")} style={styles.spaced}>
       <Pager
         earlier={step(t("expenses.earlier"), years.filter((other) => other < year).at(-1))}
-        later={step(t("expenses.later"), years.find((other) => other > year))}
+        later={step(
+          t("expenses.later"),
+          years.find((other) => other > year),
+        )}
       >
         <Text testID="summary-year" bold size="large" style={styles.year}>
           {t("expenses.year", { year })}
@@ -32,13 +35,26 @@ export function Summary({ summary, years, onYear }) {
       <AmountRow testID="summary-sales" label={t("expenses.sales")} amount={sales.total} />
       <View style={styles.parts}>
         {["consigned", "tax"].map((part) => (
-          <AmountRow key={part} testID={`summary-${part}`} tone="muted" label={t(`expenses.ofSales.${part}`)} amount={sales[part]} />
+          <AmountRow
+            key={part}
+            testID={`summary-${part}`}
+            tone="muted"
+            label={t(`expenses.ofSales.${part}`)}
+            amount={sales[part]}
+          />
         ))}
       </View>
       <AmountRow testID="summary-expenses" label={t("expenses.spent")} amount={spent} />
       <Divider />
       <AmountRow strong testID="summary-balance" label={t("expenses.balance")} amount={balance} />
-      <Button soft testID="summary-export" icon="share-outline" label={t("expenses.export")} busy={busy} onPress={exportCsv} />
+      <Button
+        soft
+        testID="summary-export"
+        icon="share-outline"
+        label={t("expenses.export")}
+        busy={busy}
+        onPress={exportCsv}
+      />
     </Card>
   );
 }

@@ -45,12 +45,16 @@ export function ExpensesScreen() {
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.list}
             ListHeaderComponent={<Summary summary={summary} years={years} onYear={setYear} />}
-            ListEmptyComponent={<EmptyState icon="receipt-outline" title={t("expenses.emptyTitle")} body={t("expenses.emptyBody")} />}
+            ListEmptyComponent={
+              <EmptyState icon="receipt-outline" title={t("expenses.emptyTitle")} body={t("expenses.emptyBody")} />
+            }
             renderItem={({ item }) => <ExpenseRow expense={item} onEdit={() => setEdited(item)} />}
           />
         )}
       </QueryView>
-      {edited && <ExpenseSheet expense={edited} onSaved={({ date }) => setYear(yearOf(date))} onClose={() => setEdited(null)} />}
+      {edited && (
+        <ExpenseSheet expense={edited} onSaved={({ date }) => setYear(yearOf(date))} onClose={() => setEdited(null)} />
+      )}
     </Screen>
   );
 }

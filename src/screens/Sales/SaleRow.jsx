@@ -24,11 +24,19 @@ export function SaleRow({ sale, unsent, onOpen }) {
           <Text size="caption" tone="muted" style={styles.grow}>
             {time}
           </Text>
-          <Text testID="sale-total" bold size="title" tone={sale.voided ? "muted" : "money"} style={sale.voided && styles.struck}>
+          <Text
+            testID="sale-total"
+            bold
+            size="title"
+            tone={sale.voided ? "muted" : "money"}
+            style={sale.voided && styles.struck}
+          >
             {total}
           </Text>
         </Inline>
-        <Text numberOfLines={2}>{sale.lines.map(({ nameSnapshot, qty }) => `${nameSnapshot} × ${qty}`).join(", ")}</Text>
+        <Text numberOfLines={2}>
+          {sale.lines.map(({ nameSnapshot, qty }) => `${nameSnapshot} × ${qty}`).join(", ")}
+        </Text>
         {sale.memo !== "" && (
           <Text size="caption" tone="muted" numberOfLines={1}>
             {sale.memo}
@@ -38,12 +46,20 @@ export function SaleRow({ sale, unsent, onOpen }) {
           <Badge tone={METHOD_TONES[sale.method]} label={t(`register.methods.${sale.method}`)} />
           {sale.lines.some((line) => line.consignment) && <Badge tone="warning" label={t("items.consignedMark")} />}
           {sale.voided && <Badge tone="danger" label={t("sales.voided")} />}
-          {unsent && <Badge testID="sale-unsent" tone="warning" icon="cloud-offline-outline" label={t("sales.unsent")} />}
+          {unsent && (
+            <Badge testID="sale-unsent" tone="warning" icon="cloud-upload-outline" label={t("sales.unsent")} />
+          )}
           {!unsent && sale.synced && <Badge tone="muted" icon="cloud-done-outline" label={t("sales.sent")} />}
         </Inline>
       </Touch>
       {!sale.voided && (
-        <IconButton testID="sale-void" icon="arrow-undo" tone="danger" label={t("sales.void", { time, total })} onPress={voidIt} />
+        <IconButton
+          testID="sale-void"
+          icon="arrow-undo"
+          tone="danger"
+          label={t("sales.void", { time, total })}
+          onPress={voidIt}
+        />
       )}
     </View>
   );

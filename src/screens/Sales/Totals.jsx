@@ -54,7 +54,11 @@ export function Totals({ totals }) {
   return (
     <Card>
       <Pager
-        earlier={{ label: t("sales.earlier"), disabled: page === lastPage, onPress: () => show({ unit, page: page + 1 }) }}
+        earlier={{
+          label: t("sales.earlier"),
+          disabled: page === lastPage,
+          onPress: () => show({ unit, page: page + 1 }),
+        }}
         later={{ label: t("sales.later"), disabled: page === 0, onPress: () => show({ unit, page: page - 1 }) }}
       >
         <Choice

@@ -15,7 +15,14 @@ const japanTime = (at) => new Date(Date.parse(at) + JAPAN_OFFSET_MINUTES * 60_00
 
 // A sale's own amounts stand on its first line, and each rate's tax on that rate's first, so that every column sums.
 function rowsOf(sale, eventName, words) {
-  const heading = [sale.businessDate, japanTime(sale.at), sale.id, eventName, words.methods[sale.method], words[sale.taxMode]];
+  const heading = [
+    sale.businessDate,
+    japanTime(sale.at),
+    sale.id,
+    eventName,
+    words.methods[sale.method],
+    words[sale.taxMode],
+  ];
   const unwrittenTax = new Map(sale.taxes.map(({ rate, tax }) => [rate, tax]));
   return sale.lines.map(({ nameSnapshot, unitPrice, qty, consignment, taxRate }, position) => {
     const tax = unwrittenTax.get(taxRate);

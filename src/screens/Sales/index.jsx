@@ -20,7 +20,11 @@ function Heading({ shown: { circles, circle, choose }, totals }) {
       {circles.length > 1 && (
         <Choice
           label={t("sales.circle")}
-          options={circles.map(({ id, name, own }) => ({ value: id, label: name, testID: own ? "sales-own" : "sales-helped" }))}
+          options={circles.map(({ id, name, own }) => ({
+            value: id,
+            label: name,
+            testID: own ? "sales-own" : "sales-helped",
+          }))}
           value={circle.id}
           onChange={choose}
         />
@@ -50,10 +54,16 @@ export function SalesScreen({ navigation }) {
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={<Heading shown={shown} totals={totals} />}
-      ListEmptyComponent={<EmptyState icon="bar-chart-outline" title={t("sales.emptyTitle")} body={t("sales.emptyBody")} />}
+      ListEmptyComponent={
+        <EmptyState icon="bar-chart-outline" title={t("sales.emptyTitle")} body={t("sales.emptyBody")} />
+      }
       onEndReached={() => sales.hasNextPage && sales.fetchNextPage({ cancelRefetch: false })}
       renderItem={({ item: sale }) => (
-        <SaleRow sale={sale} unsent={unsent.has(sale.id)} onOpen={() => navigation.navigate("Receipt", { saleId: sale.id })} />
+        <SaleRow
+          sale={sale}
+          unsent={unsent.has(sale.id)}
+          onOpen={() => navigation.navigate("Receipt", { saleId: sale.id })}
+        />
       )}
     />
   );

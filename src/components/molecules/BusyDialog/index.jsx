@@ -7,7 +7,12 @@ export function BusyDialog({ progress }) {
   const styles = useStyles();
   if (!progress) return null;
   return (
-    <Modal transparent statusBarTranslucent aria-label={progress.label} supportedOrientations={["portrait", "landscape"]}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={progress.label}
+      supportedOrientations={["portrait", "landscape"]}
+    >
       <View style={styles.scrim}>
         <View style={styles.panel}>
           <Progress testID="progress" {...progress} />
