@@ -12,7 +12,7 @@ export function parseCount(text) {
 
 /** Reads an amount as people type it (`￥５００`, `500円`, `¥1,000-`). Anything else gives null. */
 export const parseYen = (text) =>
-  parseCount(narrow(text).replace(/^(?:[¥\\]|JPY)|(?:[円¥元엔-]|日元|yens?|JPY)$/gi, ""));
+  parseCount(narrow(text).replace(/^(?:[¥\\]|JPY)|(?:[円¥元엔ー−-]|日元|yens?|JPY)$/gi, ""));
 
 /** Reads a percentage with up to two decimals (`8`, `９．２％`, `5,5`) as hundredths of a percent, or null. */
 export function parseRate(text) {
