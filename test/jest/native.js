@@ -46,3 +46,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: sized(190, 100),
   };
 });
+
+// Android's pickers are dialogs, behind native modules that jest-expo does not know.
+const { NativeModules } = require("react-native");
+for (const name of ["RNCDatePicker", "RNCTimePicker", "RNCMaterialDatePicker", "RNCMaterialTimePicker"]) {
+  NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
+}

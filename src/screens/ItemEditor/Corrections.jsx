@@ -16,12 +16,11 @@ import { Row } from "../../components/molecules/Row";
 import { correctStock, listCorrections } from "../../data/corrections";
 import { db } from "../../services/database";
 import { formatInstant } from "../../services/dates";
-import { refreshBooth, useBooth } from "../../state/booth";
 import { useDbQuery } from "../../state/queries";
 
 const schema = z.object({ reason: z.enum(CORRECTION_REASONS), qty: countField(qty) });
 
-function CorrectionSheet({ item, onCorrected, onClose }) {
+function CorrectionSheet({ item, onClose }) {
   const { t } = useTranslation();
   const form = useSchemaForm(schema, { reason: CORRECTION_REASONS[0], qty: "1" });
   const options = CORRECTION_REASONS.map((value) => ({
@@ -29,11 +28,7 @@ function CorrectionSheet({ item, onCorrected, onClose }) {
     label: t(`items.reasons.${value}`),
     testID: `reason-${value}`,
   }));
-  async function save(correction) {
-    await db.write((tx) => correctStock(tx, item, correction));
-    await refreshBooth();
-    onCorrected(useBooth.getState().items.get(item.id));
-  }
+  const save = (correction) => db.write((tx) => correctStock(tx, item, correction));
   return (
     <FormSheet testID="correction-save" title={t("items.correct")} form={form} onSave={save} onClose={onClose}>
       <Controller
@@ -56,7 +51,7 @@ function CorrectionSheet({ item, onCorrected, onClose }) {
 }
 
 /** Stock that moved without a sale, and the way to record more. */
-export function Corrections({ item, onCorrected }) {
+export function Corrections({ item }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const corrections = useDbQuery(["corrections", item.id], (tx) => listCorrections(tx, item.id));
@@ -80,7 +75,7 @@ export function Corrections({ item, onCorrected }) {
           ))
         }
       </QueryView>
-      {open && <CorrectionSheet item={item} onCorrected={onCorrected} onClose={() => setOpen(false)} />}
+      {open && <CorrectionSheet item={item} onClose={() => setOpen(false)} />}
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import { Corrections } from "./Corrections";
 import { CoverPicker } from "./CoverPicker";
 import { SetContents } from "./SetContents";
 import { styles } from "./styles";
-import { stockText, useItemForm } from "./useItemForm";
+import { useItemForm } from "./useItemForm";
 
 function Flag({ form, name, icon }) {
   const { t } = useTranslation();
@@ -87,12 +87,7 @@ export function ItemEditorScreen({ route }) {
           />
         </Card>
       )}
-      {item && !item.components && !isSet && (
-        <Corrections
-          item={item}
-          onCorrected={(corrected) => form.resetField("stock", { defaultValue: stockText(corrected) })}
-        />
-      )}
+      {item && !item.components && !isSet && <Corrections item={item} />}
       {item && (
         <Button
           soft

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { countField, optionalField, rateField, yenField } from "../../../core/fields";
@@ -26,7 +26,7 @@ const schema = z.discriminatedUnion("isSet", [
   }),
 ]);
 
-export const stockText = (item) => String(Math.max(0, item.stock));
+const stockText = (item) => String(Math.max(0, item.stock));
 
 const typedValues = (item) => ({
   name: item?.name ?? "",
@@ -48,9 +48,14 @@ export function useItemForm(item) {
   const { isDirty, dirtyFields } = form.formState;
   const leave = useDiscardGuard(isDirty);
 
+  // Sales go on while the editor is open. An untouched stock field follows them, and is not saved.
+  const currentStock = item && stockText(item);
+  useEffect(() => {
+    if (currentStock && !form.getFieldState("stock").isDirty) form.resetField("stock", { defaultValue: currentStock });
+  }, [form, currentStock]);
+
   const [save, saving] = useAction(
     form.handleSubmit(async ({ isSet, stock, ...fields }) => {
-      // Sales go on while the editor is open, so an untouched stock field must not put its old number back.
       const counted = !isSet && dirtyFields.stock && { stock };
       const circleId = useBooth.getState().ownCircle.id;
       await db.write((tx) => saveItem(tx, { id: item?.id, circleId, components: null, ...fields, ...counted }));
