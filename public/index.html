@@ -20,6 +20,12 @@
         font-synthesis: none;
         touch-action: manipulation;
       }
+      button {
+        -webkit-tap-highlight-color: transparent;
+      }
+      button:enabled:active {
+        background-image: linear-gradient(#7d859e55, #7d859e55);
+      }
       #root {
         display: flex;
       }

@@ -27,7 +27,6 @@ export default {
     undo: "Undo last",
     nothingToUndo: "This device has no sale to undo",
     cart: "Cart",
-    cartCount: "Cart: {{n}}",
     cartEmpty: "Tap an item to put it in the cart.",
     lastReceipt: "Last receipt",
     clear: "Clear",

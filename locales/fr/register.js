@@ -27,7 +27,6 @@ export default {
     undo: "Annuler la dernière",
     nothingToUndo: "Aucune vente à annuler sur cet appareil",
     cart: "Panier",
-    cartCount: "Panier : {{n}}",
     cartEmpty: "Touchez un article pour l’ajouter au panier.",
     lastReceipt: "Dernier reçu",
     clear: "Vider",

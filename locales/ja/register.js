@@ -27,7 +27,6 @@ export default {
     undo: "直前を取消",
     nothingToUndo: "この端末に取り消せる会計はありません",
     cart: "カート",
-    cartCount: "カート：{{n}}点",
     cartEmpty: "頒布物をタップするとカートに入ります。",
     lastReceipt: "直前のレシート",
     clear: "空にする",

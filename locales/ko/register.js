@@ -27,7 +27,6 @@ export default {
     undo: "직전 취소",
     nothingToUndo: "이 기기에는 취소할 판매가 없습니다",
     cart: "장바구니",
-    cartCount: "장바구니: {{n}}개",
     cartEmpty: "상품을 누르면 장바구니에 담깁니다.",
     lastReceipt: "직전 영수증",
     clear: "비우기",

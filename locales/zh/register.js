@@ -27,7 +27,6 @@ export default {
     undo: "撤销上一单",
     nothingToUndo: "本机没有可撤销的销售",
     cart: "购物车",
-    cartCount: "购物车：{{n}} 件",
     cartEmpty: "点按商品即可加入购物车。",
     lastReceipt: "上一单收据",
     clear: "清空",

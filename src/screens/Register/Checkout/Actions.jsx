@@ -19,6 +19,7 @@ function Complete() {
   return (
     <Button
       large
+      instant
       testID="complete"
       tone="money"
       icon="checkmark"

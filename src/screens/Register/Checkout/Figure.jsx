@@ -2,11 +2,13 @@ import { formatYen } from "../../../../core/numbers";
 import { Text } from "../../../components/atoms/Text";
 import { useQuote } from "../useQuote";
 
-/** The amount that `select` picks from the quote. It alone is redrawn when that amount changes. */
+const Amount = ({ select }) => formatYen(useQuote(select));
+
+/** The amount that `select` picks from the quote. When that changes, only the digits are rendered again. */
 export function Figure({ select, ...props }) {
   return (
     <Text bold numberOfLines={1} {...props}>
-      {formatYen(useQuote(select))}
+      <Amount select={select} />
     </Text>
   );
 }

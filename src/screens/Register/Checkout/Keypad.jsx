@@ -35,6 +35,7 @@ export function Keypad() {
       {row.map((key) => (
         <Touch
           key={key}
+          instant
           testID={`key-${key}`}
           aria-label={key === "erase" ? t("register.erase") : key}
           onPress={() => press(key)}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "../../../components/atoms/Text";
@@ -9,27 +10,40 @@ import { useStyles } from "./styles";
 
 const shownChange = ({ quote, lastSale }) => (lastSale ?? quote).change ?? 0;
 
-function Change() {
+function ChangeLabel() {
   const { t } = useTranslation();
+  return t(
+    useQuote((state) =>
+      shownChange(state) < 0 ? "register.short" : state.lastSale ? "register.lastChange" : "register.change",
+    ),
+  );
+}
+
+const Change = memo(function Change() {
   const styles = useStyles();
-  const kind = useQuote((state) => (shownChange(state) < 0 ? "short" : state.lastSale ? "lastChange" : "change"));
-  const tone = kind === "short" ? "danger" : "money";
+  const tone = useQuote((state) => (shownChange(state) < 0 ? "danger" : "money"));
   return (
     <View style={styles.change} aria-live="polite">
       <Text size="caption" bold tone={tone} numberOfLines={1}>
-        {t(`register.${kind}`)}
+        <ChangeLabel />
       </Text>
       <Figure testID="change" size="large" tone={tone} select={shownChange} />
     </View>
   );
+});
+
+/** Until an amount is entered, this shows the total: the exact amount. */
+function Tendered() {
+  const entered = useCart(({ cart }) => cart.method === "cash" && cart.received !== null);
+  const select = ({ cart, quote }) => (entered ? cart.received : null) ?? quote.total;
+  return <Figure size="large" bold={entered} tone={entered ? "text" : "muted"} select={select} />;
 }
 
-/** The cash handed over and the change. Until an amount is entered, it shows the total: the exact amount. */
+/** The cash handed over, which opens the pad, and the change. */
 export function Received({ padOpen, onTogglePad }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const cash = useCart(({ cart }) => cart.method === "cash");
-  const entered = useCart(({ cart }) => cart.method === "cash" && cart.received !== null);
   return (
     <View style={styles.row}>
       <Touch
@@ -42,12 +56,7 @@ export function Received({ padOpen, onTogglePad }) {
         <Text size="caption" tone="muted" numberOfLines={1}>
           {t("register.received")}
         </Text>
-        <Figure
-          size="large"
-          bold={entered}
-          tone={entered ? "text" : "muted"}
-          select={({ cart, quote }) => (entered ? cart.received : null) ?? quote.total}
-        />
+        <Tendered />
       </Touch>
       <Change />
     </View>

@@ -20,6 +20,7 @@ const Tender = memo(function Tender({ amount }) {
   }
   return (
     <Touch
+      instant
       testID={`tender-${amount}`}
       role="radio"
       aria-checked={chosen}
@@ -40,8 +41,8 @@ export function Tenders() {
   const amounts = useQuote(({ quote }) => likelyTenders(quote.total).join());
   return (
     <View role="radiogroup" aria-label={t("register.received")} style={styles.row}>
-      {amounts.split(",").map((amount) => (
-        <Tender key={amount} amount={Number(amount)} />
+      {amounts.split(",").map((amount, place) => (
+        <Tender key={place} amount={Number(amount)} />
       ))}
     </View>
   );

@@ -6,28 +6,28 @@ import { Icon } from "../../../components/atoms/Icon";
 import { Text } from "../../../components/atoms/Text";
 import { Touch } from "../../../components/atoms/Touch";
 import { useBooth } from "../../../state/booth";
+import { useCart } from "../../../state/cart";
 import { useQuote } from "../useQuote";
 import { Figure } from "./Figure";
 import { useStyles } from "./styles";
 
+const Count = () => useQuote(({ quote, lastSale }) => (lastSale ? "" : String(sumOf(quote.lines, ({ qty }) => qty))));
+
 /** Opens the cart or, between sales, the last receipt. */
-function CartButton({ onOpenCart }) {
+function CartButton({ onOpenCart, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const count = useQuote(({ quote }) => sumOf(quote.lines, ({ qty }) => qty));
-  const saleId = useQuote(({ lastSale }) => lastSale?.id);
+  const saleId = useCart(({ lastSale }) => lastSale?.id);
   return (
     <Touch
       testID={saleId ? "last-receipt" : "cart"}
-      aria-label={saleId ? t("register.lastReceipt") : t("register.cartCount", { n: count })}
+      aria-label={t(saleId ? "register.lastReceipt" : "register.cart")}
       onPress={saleId ? () => navigation.navigate("Receipt", { saleId }) : onOpenCart}
       style={styles.cart}
     >
       <Icon name={saleId ? "receipt-outline" : "cart-outline"} />
-      <Text bold tone="primary">
-        {saleId ? null : count}
-      </Text>
+      {children}
     </Touch>
   );
 }
@@ -46,7 +46,11 @@ export function Totals({ onOpenCart }) {
   );
   return (
     <View style={styles.row}>
-      <CartButton onOpenCart={onOpenCart} />
+      <CartButton onOpenCart={onOpenCart}>
+        <Text bold tone="primary">
+          <Count />
+        </Text>
+      </CartButton>
       <View style={styles.breakdown}>
         {small("subtotal", t("register.subtotal"))}
         {small("tax", t(`register.tax.${taxMode}`))}

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { qtyOf } from "../../../../core/cart";
@@ -18,12 +18,18 @@ const TileCover = memo(function TileCover({ imageId, name }) {
   return <Cover uri={useImage(imageId)} name={name} />;
 });
 
-function Left({ id }) {
+const leftOf = ({ items }, id) => (items.has(id) ? available(items.get(id), items) : 0);
+
+function LeftText({ id }) {
   const { t } = useTranslation();
-  const left = useBooth(({ items }) => (items.has(id) ? available(items.get(id), items) : 0));
+  return t("register.left", { n: formatCount(useBooth((booth) => leftOf(booth, id))) });
+}
+
+function Left({ id }) {
+  const soldOut = useBooth((booth) => leftOf(booth, id) === 0);
   return (
-    <Text testID="tile-left" size="caption" bold={left === 0} tone={left > 0 ? "muted" : "danger"} numberOfLines={1}>
-      {t("register.left", { n: formatCount(left) })}
+    <Text testID="tile-left" size="caption" bold={soldOut} tone={soldOut ? "danger" : "muted"} numberOfLines={1}>
+      <LeftText id={id} />
     </Text>
   );
 }
@@ -37,7 +43,7 @@ const Face = memo(function Face({ id }) {
   const imageId = useBooth(({ items }) => items.get(id)?.imageId);
   const adult = useBooth(({ items }) => items.has(id) && isAdult(items.get(id), items));
   return (
-    <Touch testID="tile-plus" onPress={() => addToCart(id, 1)} style={styles.face}>
+    <Touch instant testID="tile-plus" onPress={() => addToCart(id, 1)} style={styles.face}>
       <View style={styles.top}>
         <TileCover imageId={imageId} name={name} />
         <View style={styles.texts}>
@@ -64,10 +70,12 @@ const Minus = memo(function Minus({ id, disabled }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const name = useBooth(({ items }) => items.get(id)?.name);
+  const label = useMemo(() => t("common.fewer", { name }), [t, name]);
   return (
     <Touch
+      instant
       testID="tile-minus"
-      aria-label={t("common.fewer", { name })}
+      aria-label={label}
       disabled={disabled}
       onPress={() => addToCart(id, -1)}
       style={[styles.minus, disabled && styles.passThrough]}

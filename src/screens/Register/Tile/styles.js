@@ -6,7 +6,7 @@ export const tileHeight = (fontScale) => TARGET + 12 + Math.round(58 * Math.max(
 export const useStyles = makeStyles(({ colors }) => ({
   tile: { ...cardSurface(colors), margin: space.xs, borderWidth: 2 },
   chosen: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
-  face: { flex: 1, justifyContent: "space-between", paddingTop: space.s, paddingHorizontal: space.s },
+  face: { flex: 1, borderRadius: 10, justifyContent: "space-between", paddingTop: space.s, paddingHorizontal: space.s },
   top: { flexDirection: "row", gap: space.s },
   texts: { flex: 1 },
   name: { fontSize: 14, lineHeight: 18 },
