@@ -29,13 +29,12 @@ export function sourceOf(content, chunkSize = 1021) {
   };
 }
 
-export const restoreText = (db, content) =>
-  db.write((tx) => restoreBackup(tx, sourceOf(content), { preferences: PREFERENCES }));
+export const restoreText = (db, content) => restoreBackup(db, sourceOf(content), { preferences: PREFERENCES });
 
 /** Adds `count` sales of one to three lines, 500 a day on one day a week, ending yesterday. Stock stays as it is. */
 export async function addHistory(db, count) {
   const { circle, event, items } = await db.read(loadBooth);
-  const itemIds = [...items.keys()];
+  const itemIds = [...items.keys()].filter((id) => !items.get(id).deleted);
   const days = Math.ceil(count / SALES_A_DAY);
   for (let day = 0; day < days; day++) {
     const opening = (Math.floor(Date.parse(db.now()) / DAY_MS) - 1 - (days - 1 - day) * 7) * DAY_MS + 3_600_000;

@@ -1,3 +1,4 @@
+import { withLargeCache } from "../largeCache.js";
 import { resetSync } from "../syncState.js";
 import { CLEARED_TABLES, REBUILT_TABLES } from "./format.js";
 import { readBackup } from "./read.js";
@@ -6,11 +7,7 @@ import { TABLES } from "./tables.js";
 
 const SAFETY_COPY_SHARE = 0.25;
 
-/**
- * Replaces all data with a backup's, in the caller's one transaction, and returns `readBackup`'s summary.
- * `preferences` are the current language and appearance, for the safety copy.
- */
-export async function restoreBackup(tx, source, { preferences, onProgress = () => {} }) {
+async function replaceAll(tx, source, { preferences, onProgress = () => {} }) {
   await addSafetyCopy(tx, { preferences, onProgress: (part) => onProgress(part * SAFETY_COPY_SHARE) });
 
   // Sections may come in any order. SQLite checks the references at the commit, and then turns this off again.
@@ -24,5 +21,16 @@ export async function restoreBackup(tx, source, { preferences, onProgress = () =
   });
   await dropOldSafetyCopies(tx);
   await resetSync(tx);
+  return summary;
+}
+
+/**
+ * Replaces all data with a backup's in one transaction, and returns `readBackup`'s summary.
+ * `options` are `onProgress`, and `preferences`: the current language and appearance, for the safety copy.
+ */
+export async function restoreBackup(db, source, options) {
+  const summary = await db.write((tx) => withLargeCache(tx, () => replaceAll(tx, source, options)));
+  // Gives back the space of a log as large as the data. The restore is committed whether or not this works.
+  await db.read((tx) => tx.all("PRAGMA wal_checkpoint(TRUNCATE)")).catch(() => {});
   return summary;
 }

@@ -214,7 +214,7 @@ test("the oldest safety copy kept brings back what its restore replaced", async 
   const original = await records(db);
   for (let n = 0; n < KEPT_COPIES; n++) await restoreText(db, VERSION_1);
   const oldest = (await db.read(listSafetyCopies)).at(-1);
-  await db.write((tx) => restoreBackup(tx, safetyCopySource(oldest), { preferences: PREFERENCES }));
+  await restoreBackup(db, safetyCopySource(oldest), { preferences: PREFERENCES });
   assert.deepEqual(await records(db), original);
   const { safety_copies: copies, safety_copy_parts: parts } = await dumpTables(db);
   assert.equal(copies.length, KEPT_COPIES);

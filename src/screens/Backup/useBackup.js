@@ -6,6 +6,7 @@ import { checkFileSize, readBackup } from "../../data/backup/read";
 import { restoreBackup } from "../../data/backup/restore";
 import { safetyCopySource } from "../../data/backup/safetyCopies";
 import { writeBackup } from "../../data/backup/write";
+import { withLargeCache } from "../../data/largeCache";
 import { countUnsentSales } from "../../data/outbox";
 import { getActiveSession } from "../../data/shareSessions";
 import { useAction } from "../../components/hooks/useAction";
@@ -51,7 +52,7 @@ export function useBackup() {
 
   const save = (file, produce) =>
     track(t("backup.exporting"), (onProgress) =>
-      exportFile(file, (write) => db.read((tx) => produce(tx, write, onProgress))),
+      exportFile(file, (write) => db.read((tx) => withLargeCache(tx, () => produce(tx, write, onProgress)))),
     );
 
   function exportBackup(tx, write, onProgress) {
@@ -79,7 +80,7 @@ export function useBackup() {
     );
     if (!(await confirmRestore(t, summary))) return;
     const { language, appearance } = await track(t("backup.restoring"), (onProgress) =>
-      db.write((tx) => restoreBackup(tx, source, { preferences: usePreferences.getState(), onProgress })),
+      restoreBackup(db, source, { preferences: usePreferences.getState(), onProgress }),
     );
     usePreferences.setState({ language, appearance });
     setOutcome({ error: null });

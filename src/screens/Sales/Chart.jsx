@@ -13,6 +13,8 @@ export function Chart({ periods }) {
   const [width, setWidth] = useState(0);
   const slot = width / periods.length;
   const barWidth = Math.min(WIDEST_BAR, slot * 0.6);
+  // The outer gaps are padding, because the chart applies its own `initialSpacing` twice.
+  const gap = slot - barWidth;
   const stackData = periods.map((period) => ({
     label: period.label,
     stacks: Object.entries(METHOD_TONES).map(([method, tone]) => ({ value: period[method], color: colors[tone] })),
@@ -21,18 +23,18 @@ export function Chart({ periods }) {
     <View
       testID="sales-chart"
       aria-hidden
-      style={styles.chart}
+      style={[styles.chart, { paddingLeft: gap / 2 }]}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
       {width > 0 && (
         <BarChart
           stackData={stackData}
-          width={width}
+          width={width - gap}
           height={CHART_HEIGHT}
           maxValue={Math.max(1, ...periods.map(({ total }) => total))}
           barWidth={barWidth}
-          spacing={slot - barWidth}
-          initialSpacing={(slot - barWidth) / 2}
+          spacing={gap}
+          initialSpacing={0}
           endSpacing={0}
           noOfSections={2}
           hideYAxisText

@@ -4,6 +4,7 @@ import { Button } from "../../components/atoms/Button";
 import { useAction } from "../../components/hooks/useAction";
 import { useProgress } from "../../components/hooks/useProgress";
 import { BusyDialog } from "../../components/molecules/BusyDialog";
+import { withLargeCache } from "../../data/largeCache";
 import { db } from "../../services/database";
 import { exportFile } from "../../services/files";
 import { writeSalesCsv } from "./csv";
@@ -14,7 +15,7 @@ export function ExportButton({ circleId }) {
   const [exportCsv] = useAction(() =>
     track(t("sales.exporting"), (onProgress) =>
       exportFile({ name: `sales-${businessDate(db.now())}.csv`, mimeType: "text/csv" }, (write) =>
-        db.read((tx) => writeSalesCsv(tx, { circleId, t, write, onProgress })),
+        db.read((tx) => withLargeCache(tx, () => writeSalesCsv(tx, { circleId, t, write, onProgress }))),
       ),
     ),
   );

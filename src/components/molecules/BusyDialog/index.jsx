@@ -15,7 +15,11 @@ export function BusyDialog({ progress }) {
     >
       <View style={styles.scrim}>
         <View style={styles.panel}>
-          <Progress testID="progress" {...progress} />
+          <Progress
+            testID="progress"
+            label={`${progress.label} ${Math.floor(progress.value * 100)}%`}
+            value={progress.value}
+          />
         </View>
       </View>
     </Modal>
