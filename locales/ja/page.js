@@ -1,0 +1,36 @@
+export default {
+  page: {
+    language: "日本語",
+    title: "取り置き予約",
+    intro: "数量を入力してください。お支払いは当日、スペースでお願いします。",
+    noItems: "頒布物はまだ登録されていません。",
+    cutoff: "受付締切：{{time}}（日本時間）",
+    adult: "R18",
+    withTax: "税込",
+    soldOut: "完売",
+    nickname: "ニックネーム",
+    nicknameNote: "{{nickname}}文字まで。サークルだけに伝わります。",
+    submit: "予約する",
+    mine: "あなたの予約",
+    receptionNo: "受付番号",
+    total: "合計（税込）",
+    receiptNote:
+      "このページをブックマークするか、スクリーンショットを保存してください。お支払いは当日の価格になります。",
+    backToMenu: "お品書きに戻る",
+    status: {
+      open: "当日、スペースでこの番号をお伝えください。",
+      picked: "受け取り済みです。",
+      cancelled: "この予約はサークルがキャンセルしました。",
+    },
+    problem: {
+      closed: "受付は終了しました。",
+      soldOut: "在庫が足りず、予約できませんでした。数量を減らしてお試しください。",
+      tooMany: "予約はお一人{{perBrowser}}件までです。",
+      badQuantity: "数量は1点につき{{qty}}部、合計{{copies}}部までの整数で入力してください。",
+      nothingChosen: "1点以上の数量を入力してください。",
+      badNickname: "ニックネームを{{nickname}}文字以内で入力してください。",
+    },
+    notFound: "ページが見つかりません。リンクをご確認ください。",
+    tryAgain: "処理できませんでした。少し待ってから、前のページに戻ってやり直してください。",
+  },
+};
