@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from "react-native-paper";
+import { DefaultTheme, useTheme } from "react-native-paper";
 
 export { useTheme };
 
@@ -58,14 +58,13 @@ export const PALETTES = {
 
 /** The one theme, in the shape that Paper reads. `font` is `{regular, bold}` text styles. */
 export function createTheme(scheme, font) {
-  const base = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
   const palette = PALETTES[scheme];
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: scheme === "dark",
     font,
-    fonts: configureFonts({ config: { ...font.regular, letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       ...palette,
       onPrimary: palette.onFill,
       onSurface: palette.text,

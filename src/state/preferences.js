@@ -12,7 +12,7 @@ const deviceLanguage = () =>
 
 /** Settings that cost nothing to lose. Those that touch money or privacy live in SQLite. Change with `setState`. */
 export const usePreferences = create(
-  persist(() => ({ language: deviceLanguage(), appearance: "system" }), {
+  persist(() => ({ language: null, appearance: "system" }), {
     name: "preferences",
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
@@ -20,12 +20,13 @@ export const usePreferences = create(
 );
 
 function applyLanguage({ language }) {
-  if (language !== i18n.language) i18n.changeLanguage(language);
+  if (language && language !== i18n.language) i18n.changeLanguage(language);
 }
 
 usePreferences.subscribe(applyLanguage);
 
 export async function loadPreferences() {
   await usePreferences.persist.rehydrate();
-  applyLanguage(usePreferences.getState());
+  // Asking for the device's languages is slow in a browser, so it is done only on the first start.
+  if (!usePreferences.getState().language) usePreferences.setState({ language: deviceLanguage() });
 }

@@ -3,7 +3,7 @@ jest.mock("expo-sqlite", () => {
   const { sqliteDriver } = require("../support/sqlite.js");
   const prepare = (driver, sql) => ({
     async executeAsync(params) {
-      const reads = /^\s*(SELECT|WITH|PRAGMA)|\bRETURNING\b/.test(sql);
+      const reads = /^\s*(SELECT|WITH|PRAGMA [^=]*$)|\bRETURNING\b/.test(sql);
       const result = await driver[reads ? "all" : "run"](sql, params);
       return { changes: reads ? 0 : result, getAllAsync: async () => result };
     },
