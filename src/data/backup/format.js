@@ -7,7 +7,9 @@ import * as rule from "../../../core/schemas.js";
 import { CORRECTION_REASONS } from "../../../core/stock.js";
 import { LANGUAGES } from "../../../locales/index.js";
 
-const { id, instant, date, name, amount, taxRate } = rule;
+const { id, date, name, amount, taxRate } = rule;
+// Some JSON tools rewrite times in the local zone. They are stored in one form, because they are sorted as text.
+const instant = z.iso.datetime({ offset: true }).transform((time) => new Date(time).toISOString());
 const MB = 1024 * 1024;
 
 export const FORMAT = "booth-register-backup";
@@ -30,6 +32,7 @@ const paidInFull = ({ method, total, received, change }) =>
 
 const sale = rule.sharedSale
   .extend({
+    at: instant,
     circleId: id,
     deviceId: z.string().min(1).max(LIMITS.name),
     received: amount.nullable(),

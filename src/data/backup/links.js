@@ -31,14 +31,14 @@ export function createLinkCheck() {
     },
   };
 
-  function brokenLink() {
+  function brokenLink(ownItems) {
     for (const [section, places] of Object.entries(wanted)) {
       for (const [key, place] of places) if (!keys[section].has(key)) return place;
     }
     for (const { eventId, circleId, place } of soldAt.values()) {
       if (events.get(eventId).circleId !== circleId) return { ...place, field: "eventId" };
     }
-    for (const { circleId, components, place } of items.values()) {
+    for (const { circleId, components, place } of ownItems) {
       const parts = (components ?? []).map(({ itemId }) => items.get(itemId));
       if (parts.some((part) => part?.circleId !== circleId)) return { ...place, field: "components" };
     }
@@ -59,14 +59,16 @@ export function createLinkCheck() {
     /** Returns what the confirmation shows. */
     finish() {
       if (ownCircles.length !== 1) throw new AppError("backupIncomplete", { section: "circles" });
-      const broken = brokenLink();
-      if (broken) throw new AppError("backupReference", broken);
       const [circle] = ownCircles;
       const own = ({ circleId }) => circleId === circle.id;
+      // A helped circle's items are only a copy of what was on sale, so a set there may lack its parts.
+      const ownItems = [...items.values()].filter(own);
+      const broken = brokenLink(ownItems);
+      if (broken) throw new AppError("backupReference", broken);
       if (![...events.values()].some(own)) throw new AppError("backupIncomplete", { section: "events" });
       return {
         circle,
-        itemCount: [...items.values()].filter((item) => own(item) && !item.deleted).length,
+        itemCount: ownItems.filter(({ deleted }) => !deleted).length,
         saleCount: keys.sales.size,
       };
     },

@@ -2,6 +2,7 @@ import { Tokenizer, TokenParser, TokenType } from "@streamparser/json";
 import { AppError } from "../../../core/errors.js";
 import { BACKUP_LIMITS, FORMAT, header, SECTIONS } from "./format.js";
 
+const { STRING, LEFT_BRACE, RIGHT_BRACE, LEFT_BRACKET, RIGHT_BRACKET } = TokenType;
 const PATHS = [
   ...Object.keys(header.shape).map((field) => `$.${field}`),
   ...Object.keys(SECTIONS).map((name) => `$.${name}.*`),
@@ -25,10 +26,10 @@ export function createParser() {
 
   tokenizer.onToken = (parsed) => {
     const { token } = parsed;
-    if (depth === 1 && token === TokenType.STRING) topKey = parsed.value;
-    if (depth === 1 && token === TokenType.LEFT_BRACKET) lists.add(topKey);
-    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth++;
-    if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth--;
+    if (depth === 1 && token === STRING) topKey = parsed.value;
+    if (depth === 1 && token === LEFT_BRACKET) lists.add(topKey);
+    if (token === LEFT_BRACE || token === LEFT_BRACKET) depth++;
+    if (token === RIGHT_BRACE || token === RIGHT_BRACKET) depth--;
     if (depth > BACKUP_LIMITS.depth) throw new RangeError("Nested too deeply");
     parser.write(parsed);
   };

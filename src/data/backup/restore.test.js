@@ -172,6 +172,7 @@ test("a file saved again by an editor restores the same", async () => {
     minified: JSON.stringify(data),
     "sorted keys": JSON.stringify(data, sorted(1), 2),
     "reversed keys": JSON.stringify(data, sorted(-1)),
+    "local times": VERSION_1.replaceAll("02:00:00.000Z", "11:00:00+09:00"),
     escaped: VERSION_1.replace(/[^\n -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, "0")}`),
   };
   const db = await opened(setUpBooth);

@@ -43,6 +43,7 @@ export function Chart({ periods }) {
           rulesColor={colors.border}
           xAxisColor={colors.outline}
           xAxisLabelTextStyle={styles.axisLabel}
+          animationDuration={0}
           disableScroll
           disablePress
         />
