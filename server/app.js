@@ -9,12 +9,27 @@ import { authentication } from "./devices/authentication.js";
 import deviceRoutes from "./devices/routes.js";
 import { ApiError, sendError } from "./errors.js";
 import { limits } from "./limits.js";
+import listingRoutes from "./listing/routes.js";
+import sisterRoutes from "./listing/sisterRoutes.js";
 import { loggerOptions } from "./logging.js";
 import reservationRoutes from "./reservations/routes.js";
+import scanRoutes from "./scan/routes.js";
 import sharingRoutes from "./sharing/routes.js";
+import usageRoutes from "./usage/routes.js";
+import walletRoutes from "./wallet/routes.js";
 import { web } from "./web.js";
 
-const FEATURES = [deviceRoutes, sharingRoutes, reservationRoutes, web];
+const FEATURES = [
+  deviceRoutes,
+  sharingRoutes,
+  reservationRoutes,
+  walletRoutes,
+  scanRoutes,
+  listingRoutes,
+  sisterRoutes,
+  usageRoutes,
+  web,
+];
 
 /** The whole backend, not yet listening. Features find `app.config` and `app.db`. */
 export async function createApp(config, { logStream } = {}) {
@@ -36,6 +51,11 @@ export async function createApp(config, { logStream } = {}) {
   app.setNotFoundHandler((request, reply) => sendError(new ApiError(404, "not_found"), request, reply));
   app.addHook("onRequest", async (request, reply) => {
     reply.header("cache-control", "no-store");
+  });
+
+  // A connection that is busy when shutdown starts would otherwise stay open, and hold the shutdown up.
+  app.addHook("onSend", async (request, reply) => {
+    if (!app.server.listening) reply.header("connection", "close");
   });
 
   await app.register(helmet, {

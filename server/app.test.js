@@ -15,7 +15,9 @@ for (const database of DATABASES) {
   it(`starts three processes at once on one empty ${database} database, and stops them cleanly`, async (t) => {
     const storage = await createStorage(database);
     t.after(storage.remove);
-    const servers = await Promise.all([1, 2, 3].map(() => spawnServer({ storage })));
+    const starting = [1, 2, 3].map(() => spawnServer({ storage }));
+    t.after(() => Promise.allSettled(starting.map(async (server) => (await server).close())));
+    const servers = await Promise.all(starting);
     const health = await Promise.all(servers.map(async ({ client }) => (await client.get("/health")).status));
     assert.deepEqual(await Promise.all(servers.map((server) => server.close())), [0, 0, 0]);
     assert.deepEqual(health, [200, 200, 200]);

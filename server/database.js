@@ -26,19 +26,25 @@ class WaitingSqliteClient extends SqliteClient {
   }
 }
 
+function configureSqlite(connection, done, triesLeft = 50) {
+  try {
+    // FULL: an acknowledged sale survives a power cut.
+    connection.exec("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON");
+    done();
+  } catch (error) {
+    // When two processes turn a new file to WAL at once, SQLite fails one instead of letting it wait.
+    if (!error.code?.startsWith("SQLITE_BUSY") || triesLeft === 0) return done(error);
+    setTimeout(configureSqlite, 100, connection, done, triesLeft - 1);
+  }
+}
+
 function sqlite(dataDir) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   return {
     client: WaitingSqliteClient,
     connection: { filename: join(dataDir, "booth-register.sqlite") },
     useNullAsDefault: true,
-    pool: {
-      afterCreate(connection, done) {
-        // FULL: an acknowledged sale survives a power cut.
-        connection.exec("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON");
-        done();
-      },
-    },
+    pool: { afterCreate: configureSqlite },
   };
 }
 

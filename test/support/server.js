@@ -107,3 +107,12 @@ export async function spawnServer({ storage, env }) {
   }
   return { ...connect(url), pid: child.pid, close };
 }
+
+/** A response as one comparable value: its status, then its error code if it has one. */
+export const outcome = ({ status, body }) => [status, body.code].join(" ").trim();
+
+/** A purchase through the local Billing's kind of receipt. */
+export const buyLocally = (device, productId, fields) =>
+  device.post("/purchases", { store: "local", productId, receipt: randomUUID(), ...fields });
+
+export const creditsOf = async (device) => (await device.get("/wallet")).body.credits;
