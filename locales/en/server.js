@@ -1,1 +1,25 @@
-export default {};
+export default {
+  errors: {
+    offline: "The server cannot be reached. Try again where there is signal.",
+    no_server: "This build of the app has no server set.",
+    cancelled: "Cancelled.",
+    unauthorized: "The server did not recognise this device. Try again.",
+    circle_elsewhere:
+      "This circle’s reservation page, credits and listing are on another device. You can move them here in the Store.",
+    recovery_refused: "This backup’s recovery key does not match the server’s record.",
+    invalid_request: "The server did not accept this. Update the app and try again.",
+    too_large: "This is too large to send.",
+    rate_limited: "Too many requests. Wait a little and try again.",
+    not_found: "The server could not find this.",
+    server_error: "The server had a problem. Try again later.",
+    image_unreadable: "This image cannot be read. Choose another.",
+    no_credits: "You have no credits left. On-device scanning is free.",
+    model_changed: "The AI model has changed, so nothing was scanned. Check its name and try again.",
+    scan_empty: "No items were found in this image. No credit was used.",
+    scan_refused: "The AI model declined this image. No credit was used.",
+    scan_failed: "The cloud scan failed. No credit was used.",
+    scan_timeout: "The cloud scan took too long. No credit was used.",
+    scan_unavailable: "Cloud scanning is unavailable. No credit was used.",
+    scan_limit: "Too many cloud scans have failed. Try again tomorrow. No credit was used.",
+  },
+};

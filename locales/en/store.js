@@ -1,1 +1,31 @@
-export default {};
+export default {
+  store: {
+    credits: "Scan credits",
+    balance: "Your balance",
+    creditsHint: "One credit reads one menu with cloud AI. A failed scan costs nothing.",
+    noModel: "Cloud scanning is unavailable on this server.",
+    pack: "{{n}} credits",
+    buy: "Buy {{name}}: {{price}}",
+    free: "Get free",
+    bought: "Purchase complete",
+    trial: "Test mode: nothing is charged, and what you get counts only in this mode.",
+    registrants: "Registrant Count",
+    registrantsHint: "Buyers who registered your circle in the sister app, per event day",
+    notListed: "Buyers can register only while your circle is listed.",
+    addEvent: "Add an upcoming event to buy its count.",
+    refresh: "Refresh the count",
+    alwaysFree: "The register, stock, sales and on-device scanning are free.",
+    supportId: "Support ID: {{id}}",
+    elsewhere: "Your credits and reservation page are on another device. Move them here",
+    moveTitle: "Move them to this device?",
+    moveBody: "The other device loses the credits, the reservation page and the listing.",
+    move: "Move here",
+  },
+  errors: {
+    purchases_unavailable: "Purchases are unavailable.",
+    purchase_later: "Your purchase is not confirmed yet. It is saved, so try again in a while.",
+    receipt_invalid: "This purchase could not be verified. Contact support with your support ID.",
+    already_purchased: "You already have the count for this day.",
+    not_purchased: "The count for this day has not been bought.",
+  },
+};

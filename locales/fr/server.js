@@ -1,1 +1,25 @@
-export default {};
+export default {
+  errors: {
+    offline: "Le serveur est injoignable. Réessayez là où il y a du réseau.",
+    no_server: "Aucun serveur n’est configuré dans cette version de l’app.",
+    cancelled: "Annulé.",
+    unauthorized: "Le serveur n’a pas reconnu cet appareil. Réessayez.",
+    circle_elsewhere:
+      "La page de réservation, les crédits et la fiche de ce cercle sont sur un autre appareil. Transférez-les ici depuis la Boutique.",
+    recovery_refused: "La clé de récupération de cette sauvegarde ne correspond pas à celle du serveur.",
+    invalid_request: "Le serveur a refusé cette demande. Mettez l’app à jour et réessayez.",
+    too_large: "C’est trop volumineux pour être envoyé.",
+    rate_limited: "Trop de demandes. Patientez un peu et réessayez.",
+    not_found: "Le serveur ne l’a pas trouvé.",
+    server_error: "Le serveur a rencontré un problème. Réessayez plus tard.",
+    image_unreadable: "Cette image est illisible. Choisissez-en une autre.",
+    no_credits: "Vous n’avez plus de crédits. Le scan sur l’appareil est gratuit.",
+    model_changed: "Le modèle d’IA a changé, rien n’a donc été scanné. Vérifiez son nom et réessayez.",
+    scan_empty: "Aucun article n’a été trouvé sur cette image. Aucun crédit n’a été utilisé.",
+    scan_refused: "Le modèle d’IA a refusé cette image. Aucun crédit n’a été utilisé.",
+    scan_failed: "Le scan cloud a échoué. Aucun crédit n’a été utilisé.",
+    scan_timeout: "Le scan cloud a pris trop de temps. Aucun crédit n’a été utilisé.",
+    scan_unavailable: "Le scan cloud est indisponible. Aucun crédit n’a été utilisé.",
+    scan_limit: "Trop de scans cloud ont échoué. Réessayez demain. Aucun crédit n’a été utilisé.",
+  },
+};

@@ -1,1 +1,31 @@
-export default {};
+export default {
+  store: {
+    credits: "Crédits de scan",
+    balance: "Votre solde",
+    creditsHint: "Un crédit lit un menu avec l’IA cloud. Un scan raté ne coûte rien.",
+    noModel: "Le scan cloud est indisponible sur ce serveur.",
+    pack: "{{n}} crédits",
+    buy: "Acheter {{name}} : {{price}}",
+    free: "Obtenir",
+    bought: "Achat effectué",
+    trial: "Mode test : rien n’est facturé, et ce que vous obtenez ne vaut que dans ce mode.",
+    registrants: "Nombre d’inscrits",
+    registrantsHint: "Visiteurs inscrits à votre cercle dans l’appli sœur, par journée",
+    notListed: "On ne peut s’inscrire que si votre fiche est publiée.",
+    addEvent: "Ajoutez un événement à venir pour acheter son décompte.",
+    refresh: "Actualiser le décompte",
+    alwaysFree: "La caisse, le stock, les ventes et le scan sur l’appareil sont gratuits.",
+    supportId: "Identifiant d’assistance : {{id}}",
+    elsewhere: "Vos crédits et votre page de réservation sont sur un autre appareil. Les transférer ici",
+    moveTitle: "Les transférer sur cet appareil ?",
+    moveBody: "L’autre appareil perd les crédits, la page de réservation et la fiche.",
+    move: "Transférer",
+  },
+  errors: {
+    purchases_unavailable: "Les achats sont indisponibles.",
+    purchase_later: "Votre achat n’est pas encore confirmé. Il est enregistré : réessayez dans un moment.",
+    receipt_invalid: "Cet achat n’a pas pu être vérifié. Contactez l’assistance avec votre identifiant.",
+    already_purchased: "Vous avez déjà le décompte de cette journée.",
+    not_purchased: "Le décompte de cette journée n’a pas été acheté.",
+  },
+};

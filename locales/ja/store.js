@@ -1,1 +1,31 @@
-export default {};
+export default {
+  store: {
+    credits: "読取クレジット",
+    balance: "残り",
+    creditsHint: "クラウドAIでお品書き1枚につき1クレジット。失敗したときは減りません。",
+    noModel: "このサーバーではクラウド読み取りを利用できません。",
+    pack: "{{n}}クレジット",
+    buy: "{{name}}を購入：{{price}}",
+    free: "無料で取得",
+    bought: "購入しました",
+    trial: "テストモードです。料金はかからず、取得したものはこのモードでのみ有効です。",
+    registrants: "登録者数",
+    registrantsHint: "姉妹アプリでサークルを登録した人数（開催日ごと）",
+    notListed: "登録してもらうには、姉妹アプリへの掲載が必要です。",
+    addEvent: "これからのイベントを追加すると購入できます。",
+    refresh: "人数を更新",
+    alwaysFree: "レジ・在庫・売上・端末内の読み取りは無料です。",
+    supportId: "お問い合わせID：{{id}}",
+    elsewhere: "クレジットと取り置きページは別の端末にあります。この端末に移す",
+    moveTitle: "この端末に移しますか？",
+    moveBody: "もう一方の端末では、クレジット・取り置きページ・掲載を使えなくなります。",
+    move: "移す",
+  },
+  errors: {
+    purchases_unavailable: "現在は購入できません。",
+    purchase_later: "購入を確認中です。記録は残っているので、しばらくしてからお試しください。",
+    receipt_invalid: "購入を確認できませんでした。お問い合わせIDを添えてご連絡ください。",
+    already_purchased: "この日の登録者数は購入済みです。",
+    not_purchased: "この日の登録者数は購入されていません。",
+  },
+};

@@ -1,1 +1,31 @@
-export default {};
+export default {
+  store: {
+    credits: "스캔 크레딧",
+    balance: "남은 크레딧",
+    creditsHint: "클라우드 AI로 메뉴 한 장을 읽을 때 1크레딧을 씁니다. 실패하면 차감되지 않습니다.",
+    noModel: "이 서버에서는 클라우드 스캔을 사용할 수 없습니다.",
+    pack: "{{n}}크레딧",
+    buy: "{{name}} 구매: {{price}}",
+    free: "무료로 받기",
+    bought: "구매했습니다",
+    trial: "테스트 모드입니다. 요금이 청구되지 않으며 받은 항목은 이 모드에서만 유효합니다.",
+    registrants: "등록자 수",
+    registrantsHint: "자매 앱에서 서클을 등록한 사람 수(행사일별)",
+    notListed: "서클을 게재해야 구매자가 등록할 수 있습니다.",
+    addEvent: "예정된 행사를 추가하면 구매할 수 있습니다.",
+    refresh: "인원 새로 고침",
+    alwaysFree: "계산대, 재고, 매출, 기기 내 스캔은 무료입니다.",
+    supportId: "문의 ID: {{id}}",
+    elsewhere: "크레딧과 예약 페이지가 다른 기기에 있습니다. 이 기기로 옮기기",
+    moveTitle: "이 기기로 옮길까요?",
+    moveBody: "다른 기기에서는 크레딧, 예약 페이지, 게재 정보를 쓸 수 없게 됩니다.",
+    move: "옮기기",
+  },
+  errors: {
+    purchases_unavailable: "지금은 구매할 수 없습니다.",
+    purchase_later: "구매를 아직 확인하지 못했습니다. 기록은 저장되어 있으니 잠시 후 다시 시도해 주세요.",
+    receipt_invalid: "구매를 확인할 수 없습니다. 문의 ID와 함께 연락해 주세요.",
+    already_purchased: "이 날짜의 등록자 수는 이미 구매했습니다.",
+    not_purchased: "이 날짜의 등록자 수를 구매하지 않았습니다.",
+  },
+};

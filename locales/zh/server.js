@@ -1,1 +1,24 @@
-export default {};
+export default {
+  errors: {
+    offline: "无法连接服务器。请在信号良好的地方重试。",
+    no_server: "此版本的应用未设置服务器。",
+    cancelled: "已取消。",
+    unauthorized: "服务器无法识别此设备。请重试。",
+    circle_elsewhere: "本社团的预约页面、点数和刊登信息在另一台设备上。可在商店中转移到此设备。",
+    recovery_refused: "此备份的恢复密钥与服务器记录不符。",
+    invalid_request: "服务器未接受此请求。请更新应用后重试。",
+    too_large: "数据过大，无法发送。",
+    rate_limited: "请求过于频繁。请稍后重试。",
+    not_found: "服务器上未找到该内容。",
+    server_error: "服务器出现问题。请稍后重试。",
+    image_unreadable: "无法读取此图片。请选择其他图片。",
+    no_credits: "点数已用完。设备端识别可免费使用。",
+    model_changed: "AI 模型已更换，因此未进行识别。请确认模型名称后重试。",
+    scan_empty: "未在图片中找到商品。未消耗点数。",
+    scan_refused: "AI 模型拒绝识别此图片。未消耗点数。",
+    scan_failed: "云端识别失败。未消耗点数。",
+    scan_timeout: "云端识别超时。未消耗点数。",
+    scan_unavailable: "云端识别目前不可用。未消耗点数。",
+    scan_limit: "云端识别失败次数过多。请明天再试。未消耗点数。",
+  },
+};

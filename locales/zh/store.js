@@ -1,1 +1,31 @@
-export default {};
+export default {
+  store: {
+    credits: "扫描点数",
+    balance: "剩余点数",
+    creditsHint: "每用云端 AI 识别一张菜单消耗 1 点。失败不扣点。",
+    noModel: "此服务器不提供云端识别。",
+    pack: "{{n}} 点",
+    buy: "购买 {{name}}：{{price}}",
+    free: "免费获取",
+    bought: "购买完成",
+    trial: "测试模式：不会扣费，所得内容仅在此模式下有效。",
+    registrants: "登记人数",
+    registrantsHint: "在姊妹应用中登记了你社团的人数（按活动日）",
+    notListed: "只有在展示期间，读者才能登记你的社团。",
+    addEvent: "添加即将举行的活动后即可购买。",
+    refresh: "刷新人数",
+    alwaysFree: "收银、库存、销售和设备端识别均免费。",
+    supportId: "支持 ID：{{id}}",
+    elsewhere: "点数和预约页面在另一台设备上。转移到此设备",
+    moveTitle: "要转移到此设备吗？",
+    moveBody: "另一台设备将无法再使用点数、预约页面和展示信息。",
+    move: "转移",
+  },
+  errors: {
+    purchases_unavailable: "目前无法购买。",
+    purchase_later: "购买尚未确认。记录已保存，请稍后重试。",
+    receipt_invalid: "无法验证此购买。请附上支持 ID 联系我们。",
+    already_purchased: "你已购买该日的登记人数。",
+    not_purchased: "尚未购买该日的登记人数。",
+  },
+};

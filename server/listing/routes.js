@@ -4,11 +4,13 @@ import { ApiError } from "../errors.js";
 import { base64Image, cleanImage } from "../images.js";
 import { perDevice } from "../limits.js";
 import { readPurchasedDays } from "../wallet/ledger.js";
-import { countRegistrants, deleteListing, replaceListing } from "./queries.js";
+import { countRegistrants, deleteListing, isListed, listingIdOf, replaceListing } from "./queries.js";
 
 export default async function listingRoutes(app) {
   const { config, db } = app;
   app.addHook("onRequest", app.requireCircle);
+
+  app.get("/listing", async ({ device }) => ({ listed: await isListed(db, listingIdOf(device.circleId)) }));
 
   app.put(
     "/listing",
