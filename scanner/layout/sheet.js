@@ -1,0 +1,43 @@
+import { centreX, centreY, heightOf, hull, median, widthOf } from "./boxes.js";
+
+const turn = ({ x, y }, angle) => ({
+  x: x * Math.cos(angle) - y * Math.sin(angle),
+  y: x * Math.sin(angle) + y * Math.cos(angle),
+});
+
+/** Coordinates in which a photographed sheet is upright, found from the slant of its lines. */
+export function straighten(lines, picture) {
+  const long = lines.filter(({ width, height }) => Math.max(width, height) > 3 * Math.min(width, height));
+  const angle = median(long.map((line) => line.angle)) ?? 0;
+  const toPicture = (point) => turn(point, angle);
+  return {
+    toPicture,
+
+    boxOf(line) {
+      const { x, y } = turn(line, -angle);
+      return {
+        left: x - line.width / 2,
+        right: x + line.width / 2,
+        top: y - line.height / 2,
+        bottom: y + line.height / 2,
+      };
+    },
+
+    /** The frame in the picture that a box stands for. `slant` is the angle of the line that it came from. */
+    frameOf: (box, slant) => ({
+      ...toPicture({ x: centreX(box), y: centreY(box) }),
+      width: widthOf(box),
+      height: heightOf(box),
+      angle: slant,
+    }),
+
+    /** The part of the picture under a box, as fractions of it. */
+    cropOf(box) {
+      const corners = [box.left, box.right].flatMap((x) => [box.top, box.bottom].map((y) => toPicture({ x, y })));
+      const { left, top, right, bottom } = hull(corners.map(({ x, y }) => ({ left: x, right: x, top: y, bottom: y })));
+      const within = (value, size) => Math.min(1, Math.max(0, value / size));
+      const [x, y] = [within(left, picture.width), within(top, picture.height)];
+      return { x, y, width: within(right, picture.width) - x, height: within(bottom, picture.height) - y };
+    },
+  };
+}
