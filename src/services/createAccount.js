@@ -1,4 +1,5 @@
 import { getOwnCircle } from "../data/circles.js";
+import { linkCircle } from "../data/syncState.js";
 import { forgetWallet, getWallet, updateWallet } from "../data/wallet.js";
 
 // Longer than the server gives the model.
@@ -23,6 +24,7 @@ export function createAccount({ db, http, digest }) {
   async function moveCircleHere() {
     const { id: circleId, recoveryKey } = await db.read(getOwnCircle);
     await http.post("/circles/recover", { circleId, recoveryKey });
+    await db.write(linkCircle);
     await refreshWallet();
   }
 

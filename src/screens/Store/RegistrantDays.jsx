@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { businessDate } from "../../../core/dates";
 import { formatCount } from "../../../core/numbers";
 import { IconButton } from "../../components/atoms/IconButton";
 import { Text } from "../../components/atoms/Text";
@@ -37,14 +36,14 @@ function PurchasedDay({ circleId, date, names }) {
 }
 
 /** The count for each purchased date, and an offer for each other date with an event still to come. */
-export function RegistrantDays({ store, wallet, events }) {
+export function RegistrantDays({ store, wallet, events, today }) {
   const { t } = useTranslation();
   const listed = useBooth((state) => state.ownCircle.listedInSister);
   const [product] = store.onSale("registrantCount");
   const purchased = wallet.registrantCountDays;
   if (!product && purchased.length === 0) return null;
 
-  const coming = events.map(({ date }) => date).filter((date) => product && date >= businessDate(Date.now()));
+  const coming = events.map(({ date }) => date).filter((date) => product && date >= today);
   const dates = [...new Set([...purchased, ...coming])].sort().reverse();
   const namesOn = (date) =>
     events

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { businessDate } from "../../../core/dates";
 import { formatCount } from "../../../core/numbers";
 import { Text } from "../../components/atoms/Text";
 import { Banner } from "../../components/molecules/Banner";
@@ -16,7 +17,7 @@ import { useStore } from "./useStore";
 
 async function loadStore(tx) {
   const wallet = await getWallet(tx);
-  return { wallet, events: await listEvents(tx, wallet.circleId) };
+  return { wallet, events: await listEvents(tx, wallet.circleId), today: businessDate(tx.now()) };
 }
 
 function Status({ store: { shop, billing, buying, moveHere }, wallet }) {
@@ -32,7 +33,7 @@ function Status({ store: { shop, billing, buying, moveHere }, wallet }) {
   return wallet.billing === "local" && <Banner tone="primary" icon="flask-outline" text={t("store.trial")} />;
 }
 
-function Store({ wallet, events }) {
+function Store({ wallet, events, today }) {
   const { t } = useTranslation();
   const store = useStore(wallet);
   const hint = wallet.billing && !wallet.model ? t("store.noModel") : t("store.creditsHint");
@@ -52,7 +53,7 @@ function Store({ wallet, events }) {
           );
         })}
       </Card>
-      <RegistrantDays store={store} wallet={wallet} events={events} />
+      <RegistrantDays store={store} wallet={wallet} events={events} today={today} />
       <Text size="caption" tone="muted">
         {t("store.alwaysFree")}
       </Text>
