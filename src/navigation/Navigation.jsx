@@ -5,8 +5,9 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/atoms/Icon";
 import { OnboardingScreen } from "../screens/Onboarding";
+import { countScreen } from "../services/usage";
 import { useBooth } from "../state/booth";
-import { screenShown, startBackgroundWork } from "../state/startup";
+import { startBackgroundWork } from "../state/startup";
 import { useTheme } from "../theme";
 import { TABS } from "./routes";
 import { TabStack } from "./TabStack";
@@ -55,7 +56,7 @@ export function Navigation() {
   useEffect(() => startBackgroundWork(), []);
 
   if (!onboarded) return <OnboardingScreen />;
-  const reportScreen = () => screenShown(navigation.getCurrentRoute().name);
+  const reportScreen = () => countScreen(navigation.getCurrentRoute().name);
   return (
     <NavigationContainer
       ref={navigation}

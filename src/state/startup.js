@@ -2,6 +2,7 @@ import { create } from "zustand";
 import { connectDatabase } from "../services/database";
 import { getIdentity } from "../services/identity";
 import { watchInstallation } from "../services/installation";
+import { startUsage } from "../services/usage";
 import { refreshBooth, watchBooth } from "./booth";
 import { loadCarts, watchCarts } from "./cart";
 import { loadPreferences } from "./preferences";
@@ -26,9 +27,13 @@ export async function startUp() {
   }
 }
 
-/** Starts what can wait until the first screen has been drawn. */
-export function startBackgroundWork() {
-  watchInstallation();
-}
+const FIRST_PAINT_MS = 300;
 
-export function screenShown() {}
+/** Starts what can wait until the first screen has been drawn. Returns a function that calls it off. */
+export function startBackgroundWork() {
+  const timer = setTimeout(() => {
+    watchInstallation();
+    startUsage();
+  }, FIRST_PAINT_MS);
+  return () => clearTimeout(timer);
+}

@@ -11,8 +11,9 @@ import { Field } from "../../components/molecules/Field";
 import { Header } from "../../components/molecules/Header";
 import { LanguageChoice } from "../../components/molecules/LanguageChoice";
 import { Screen } from "../../components/molecules/Screen";
-import { SwitchRow } from "../../components/molecules/SwitchRow";
+import { StatisticsSwitch } from "../../components/molecules/StatisticsSwitch";
 import { createOwnCircle } from "../../data/circles";
+import { setStatisticsOn } from "../../data/usage";
 import { db } from "../../services/database";
 import { usePreferences } from "../../state/preferences";
 
@@ -24,6 +25,7 @@ export function OnboardingScreen() {
   const [finish, busy] = useAction(
     form.handleSubmit((circle) =>
       db.write(async (tx) => {
+        await setStatisticsOn(tx, statistics);
         await createOwnCircle(tx, { ...circle, eventName: t("onboarding.firstEvent") });
       }),
     ),
@@ -50,14 +52,7 @@ export function OnboardingScreen() {
           />
         </Card>
         <Card flush>
-          <SwitchRow
-            testID="statistics"
-            icon="pulse-outline"
-            title={t("settings.statistics")}
-            subtitle={t("settings.statisticsHint")}
-            value={statistics}
-            onChange={setStatistics}
-          />
+          <StatisticsSwitch value={statistics} onChange={setStatistics} />
         </Card>
         <Button large testID="onboarding-done" label={t("onboarding.start")} busy={busy} onPress={finish} />
       </Screen>

@@ -8,12 +8,16 @@ import { Card } from "../../components/molecules/Card";
 import { Choice } from "../../components/molecules/Choice";
 import { Labelled } from "../../components/molecules/Labelled";
 import { LanguageChoice } from "../../components/molecules/LanguageChoice";
+import { QueryView } from "../../components/molecules/QueryView";
 import { Screen } from "../../components/molecules/Screen";
+import { StatisticsSwitch } from "../../components/molecules/StatisticsSwitch";
 import { updateOwnCircle } from "../../data/circles";
+import { getStatisticsOn, setStatisticsOn } from "../../data/usage";
 import { db } from "../../services/database";
 import { notifyError } from "../../services/Notifier";
 import { useBooth } from "../../state/booth";
 import { APPEARANCES, usePreferences } from "../../state/preferences";
+import { useDbQuery } from "../../state/queries";
 import { SettingField } from "./SettingField";
 
 const invoiceField = optionalField(
@@ -35,6 +39,7 @@ export function SettingsScreen() {
   const circle = useBooth((state) => state.ownCircle);
   const helping = useBooth((state) => !state.circle.own);
   const { language, appearance } = usePreferences();
+  const statistics = useDbQuery(["statistics"], getStatisticsOn);
   return (
     <Screen>
       <Card title={t("settings.tax")}>
@@ -95,6 +100,16 @@ export function SettingsScreen() {
             onChange={(value) => usePreferences.setState({ appearance: value })}
           />
         </Labelled>
+      </Card>
+      <Card flush>
+        <QueryView query={statistics}>
+          {(on) => (
+            <StatisticsSwitch
+              value={on}
+              onChange={(next) => db.write((tx) => setStatisticsOn(tx, next)).catch(notifyError)}
+            />
+          )}
+        </QueryView>
       </Card>
     </Screen>
   );
