@@ -19,6 +19,10 @@ export const pagePath = (slug) => `/r/${slug}`;
 export const japanTime = (instant) =>
   moment(instant).locale("en").utcOffset(JAPAN_OFFSET_MINUTES).format("YYYY-MM-DD HH:mm");
 
+/** The instant at a date and an `HH:mm` time in Japan. */
+export const japanInstant = (date, time) =>
+  moment.utc(`${date}T${time}`).utcOffset(JAPAN_OFFSET_MINUTES, true).toISOString();
+
 /** The items that have more copies reserved than there are, as `{item, missing}`. `items` is a Map by id. */
 export const shortfalls = (items) =>
   [...items.values()]

@@ -13,6 +13,7 @@ export const SHARING_LIMITS = {
   uploadLines: LIMITS.cartLines + LIMITS.items,
   pullSales: 100,
   snapshotItems: 2 * LIMITS.items,
+  snapshotEvents: 100,
   snapshotStatuses: 5_000,
 };
 
@@ -89,6 +90,7 @@ export const snapshot = z.object({
   version: z.int().min(1),
   cursor: z.int().min(0),
   circle: snapshotCircle,
+  events: z.array(sharedEvent).max(SHARING_LIMITS.snapshotEvents),
   items: z.array(snapshotItem).max(SHARING_LIMITS.snapshotItems).refine(hasAllComponents),
   reservations: z
     .array(z.object({ id: rules.id, status: z.enum(RESERVATION_STATUSES) }))

@@ -1,1 +1,55 @@
-export default {};
+export default {
+  sharing: {
+    ownerTitle: "À votre stand",
+    ownerHint:
+      "Envoie vos articles et les ventes de {{name}} au serveur, pour les additionner à celles de votre équipe. Les notes restent ici.",
+    create: "Créer une session",
+    helperTitle: "Aider à un autre stand",
+    helperHint: "Pendant la session, vos ventes vont dans les comptes du responsable.",
+    passphrase: "Code d’accès",
+    passphraseHint: "Votre équipe saisit ce code dans Partage en équipe, sur ses appareils.",
+    yourName: "Votre nom",
+    join: "Rejoindre",
+    helping: "La caisse vend pour {{name}}.",
+    otherEvent: "La caisse est sur un autre événement, dont les ventes ne sont pas partagées. Passer à {{name}}",
+    cash: "Espèces",
+    cashless: "Sans espèces",
+    combined: "Total de l’équipe",
+    counts: "Ventes : {{sales}} · Articles : {{items}}",
+    members: "Membres",
+    owner: "Responsable",
+    helper: "Aide",
+    you: "Aide (vous)",
+    remove: "Retirer {{name}}",
+    removeTitle: "Retirer {{name}} ?",
+    removeBody: "Ses ventes passées sont conservées. Le code d’accès change.",
+    removeAction: "Retirer",
+    leave: "Quitter",
+    leaveTitle: {
+      owner: "Quitter et terminer la session ?",
+      member: "Quitter la session ?",
+    },
+    leaveBody: {
+      owner:
+        "Elle se termine pour tous. Les ventes que votre équipe n’a pas encore envoyées arriveront dans vos comptes.",
+      member: "La caisse revient à votre cercle.",
+    },
+    offline: "Hors ligne. Voici les derniers totaux reçus.",
+    unsent: "Ventes non envoyées : {{n}}. Elles partiront dès le retour du réseau.",
+    refused:
+      "Ventes refusées par le serveur : {{n}}. Elles restent sur cet appareil. Rejoignez la session pour les renvoyer.",
+    notice: {
+      member_joined: "{{name}} a rejoint la session",
+      member_left: "{{name}} a quitté la session",
+      ended: "Le partage est terminé sur cet appareil",
+    },
+  },
+  errors: {
+    session_not_found: "Session introuvable",
+    session_full: "Cette session est complète.",
+    session_not_ready: "Les articles du responsable ne sont pas encore arrivés. Réessayez dans un instant.",
+    already_sharing: "Cet appareil est dans une autre session. Quittez-la d’abord.",
+    own_session: "Cet appareil contient les données de ce cercle : il ne peut pas le rejoindre comme aide.",
+    syncInterrupted: "Une restauration a interrompu la synchronisation. Elle va reprendre.",
+  },
+};

@@ -1,7 +1,7 @@
 export default {
   page: {
     language: "中文",
-    title: "预留",
+    title: "预约",
     intro: "请填写数量。活动当天在摊位付款。",
     noItems: "暂无商品，请稍后再来。",
     cutoff: "截止时间：{{time}}（日本时间）",
@@ -10,8 +10,8 @@ export default {
     soldOut: "已售罄",
     nickname: "昵称",
     nicknameNote: "最多{{nickname}}个字，仅社团可见。",
-    submit: "预留",
-    mine: "你的预留",
+    submit: "预约",
+    mine: "你的预约",
     receptionNo: "受理编号",
     total: "合计（含税）",
     receiptNote: "请收藏本页或截图保存。以当天的价格为准。",
@@ -19,12 +19,12 @@ export default {
     status: {
       open: "请在摊位出示此编号。",
       picked: "已领取。",
-      cancelled: "社团已取消此预留。",
+      cancelled: "社团已取消此预约。",
     },
     problem: {
       closed: "受理已结束。",
-      soldOut: "库存不足，未能预留。请减少数量后重试。",
-      tooMany: "每人最多预留{{perBrowser}}次。",
+      soldOut: "库存不足，未能预约。请减少数量后重试。",
+      tooMany: "每人最多预约{{perBrowser}}次。",
       badQuantity: "请填写整数：每种最多{{qty}}件，合计最多{{copies}}件。",
       nothingChosen: "请至少为一种商品填写数量。",
       badNickname: "请输入不超过{{nickname}}个字的昵称。",

@@ -2,6 +2,7 @@ import { stockMoves } from "../../core/stock.js";
 import { lockCircle } from "../devices/queries.js";
 import { applyStatuses } from "../reservations/queries.js";
 import { listReservedLines } from "../reservations/reservedLines.js";
+import { putEvent } from "./events.js";
 import { movesAfter } from "./sales.js";
 
 const snapshotOf = (db, circleId) => db("snapshots").where({ circle_id: circleId });
@@ -17,10 +18,11 @@ async function stillReserved(trx, circleId, stored, items) {
 }
 
 /** Replaces stock, prices and reservation statuses together, unless the server has this version or a later one. */
-export async function applySnapshot(trx, bus, circleId, { version, cursor, circle, items, reservations }) {
+export async function applySnapshot(trx, bus, circleId, { version, cursor, circle, events, items, reservations }) {
   await lockCircle(trx, circleId);
   const stored = await snapshotOf(trx, circleId).first();
   if (stored?.version >= version) return { applied: false, version: stored.version };
+  for (const event of events) await putEvent(trx, circleId, event);
   await applyStatuses(trx, circleId, reservations);
   const body = JSON.stringify({ circle, items: [...items, ...(await stillReserved(trx, circleId, stored, items))] });
   await trx("snapshots")

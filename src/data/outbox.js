@@ -1,7 +1,7 @@
 // Triggers add most rows, in the transaction of the change itself: see migrations/001/sync.js.
 
 /** The tables whose changes can alter the outbox, for listeners. */
-export const OUTBOX_TABLES = ["outbox", "sales", "items", "circles", "reservations"];
+export const OUTBOX_TABLES = ["outbox", "sales", "items", "circles", "events", "reservations"];
 
 export const enqueue = (tx, kind, keys) =>
   tx.run("INSERT INTO outbox (kind, key) SELECT ?, value FROM json_each(?)", [kind, JSON.stringify(keys)]);
@@ -26,6 +26,8 @@ export const enqueueUnsynced = (tx, eventId = null) =>
 /** Rows waiting to be sent, oldest first. */
 export const waiting = (tx, kind, limit = -1) =>
   tx.all("SELECT seq, kind, key FROM outbox WHERE +kind = ? AND NOT refused ORDER BY seq LIMIT ?", [kind, limit]);
+
+export const hasWaiting = async (tx) => Boolean(await tx.get("SELECT 1 FROM outbox WHERE NOT refused"));
 
 export const isQueued = async (tx, kind, key) =>
   Boolean(await tx.get("SELECT 1 FROM outbox WHERE kind = ? AND key = ?", [kind, key]));

@@ -1,5 +1,6 @@
 import { toSnapshotCircle, toSnapshotItem } from "../../../core/sharing.js";
 import { getCircle, putHelpedCircle } from "../../data/circles.js";
+import { getEvent, putEvent } from "../../data/events.js";
 import { loadItems, putItem } from "../../data/items.js";
 import { selectSales } from "../../data/sales.js";
 
@@ -16,9 +17,10 @@ async function unsentMoves(tx, circleId) {
   return taken;
 }
 
-/** Makes a helper's copy of the owner's items and tax settings current. Each write reloads the Register, so few are made. */
-export async function applyCatalog(tx, { circle, items }) {
+/** Makes a helper's copy of the owner's booth current. Each write reloads the Register, so only changes are written. */
+export async function applyCatalog(tx, { event, catalog: { circle, items } }) {
   if (differ(toSnapshotCircle, await getCircle(tx, circle.id), circle)) await putHelpedCircle(tx, circle);
+  if (differ(({ name, date }) => [name, date], await getEvent(tx, event.id), event)) await putEvent(tx, event);
   const cached = await loadItems(tx, circle.id);
   const taken = await unsentMoves(tx, circle.id);
   for (const listed of items) {

@@ -1,7 +1,7 @@
 import { OUTBOX_TABLES } from "../../data/outbox.js";
 import { getActiveSession } from "../../data/shareSessions.js";
 import { getSyncState } from "../../data/syncState.js";
-import { isOnShow } from "./snapshot.js";
+import { eventsOnShow } from "./snapshot.js";
 
 const WATCHED = [...OUTBOX_TABLES, "share_sessions", "sync_state"];
 
@@ -18,7 +18,7 @@ export const DELAYS = {
 const readActivity = async (tx) => ({
   ...(await getSyncState(tx)),
   session: await getActiveSession(tx),
-  onShow: await isOnShow(tx),
+  onShow: (await eventsOnShow(tx)).size > 0,
 });
 
 /**

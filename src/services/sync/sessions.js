@@ -26,7 +26,7 @@ export async function pushLeaves({ db, http }) {
 
 async function enter(tx, view) {
   const { event, role } = view;
-  await (role === "owner" ? linkCircle(tx) : applyCatalog(tx, view.catalog));
+  await (role === "owner" ? linkCircle(tx) : applyCatalog(tx, view));
   await keepEvent(tx, event);
   if ((await getEvent(tx, event.id)).circleId !== event.circleId) throw new AppError("own_session");
   await openSession(tx, view);
@@ -40,7 +40,7 @@ async function applyView(tx, view, { joining }) {
   if (local && local.id === view?.id) {
     await updateSession(tx, view);
     await updateTotals(tx, view.remoteId, view.totals);
-    if (view.catalog) await applyCatalog(tx, view.catalog);
+    if (view.catalog) await applyCatalog(tx, view);
     return false;
   }
   if (local) await (local.role === "member" ? leaveSession(tx) : closeSession(tx));

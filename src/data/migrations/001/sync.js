@@ -98,5 +98,6 @@ CREATE TRIGGER reservations_queue AFTER UPDATE OF status ON reservations WHEN ne
 END;
 ${SNAPSHOT_WHEN_LINKED("items_queue_new", "INSERT ON items", "new.circleId")}
 ${SNAPSHOT_WHEN_LINKED("items_queue", "UPDATE ON items", "new.circleId")}
+${SNAPSHOT_WHEN_LINKED("events_queue", "UPDATE ON events", "new.circleId")}
 ${SNAPSHOT_WHEN_LINKED("circles_queue", "UPDATE ON circles", "new.id")}
 `;
