@@ -39,6 +39,9 @@ export const EVIDENCE = {
 };
 const LONG_TITLE = 22;
 
+// Many titles are sentences, or start with a star. Large type outweighs half of what their wording says.
+const OFTEN_TITLES = ["pairing", "bullet", "prose", "notice"];
+
 /** Whether `second` is the next thing after `first` in reading order: just below it, or along its line. */
 function leadsTo(first, second, reach) {
   const [a, b] = [first, second].map(({ box }) => inFlow(box, second.vertical));
@@ -107,10 +110,8 @@ export function judgeNames(blocks, tags, page) {
       twoLetters: letters === 2 && block.kind !== "badge",
       long: Math.max(0, letters * (/[a-z]{3}/.test(name) ? 0.5 : 1) - LONG_TITLE),
     };
-    const merit = Object.entries(evidence).reduce(
-      (sum, [what, amount]) => sum + EVIDENCE[what] * amount,
-      KIND[block.kind],
-    );
+    const prior = KIND[block.kind] * (OFTEN_TITLES.includes(block.kind) ? 1 - clamp(evidence.size - 0.3, 0, 1) / 2 : 1);
+    const merit = Object.entries(evidence).reduce((sum, [what, amount]) => sum + EVIDENCE[what] * amount, prior);
     return { ...block, merit, inHeader: evidence.inHeader };
   });
 }

@@ -12,20 +12,21 @@ const AMOUNT = new RegExp(
   "gi",
 );
 const FREE =
-  /無料配布|無料頒布|無配|(?<!送料|入場|は)無料(?![でのに])|ご自由にお[持取]\S*|免费|免費|무료(?: ?배포)?|^\W*(?:take )?free\W*$|\bfree$|\bgratuite?s?\b/gi;
+  /無料配布|無料頒布|無配|(?<!送料|入場|は)無料(?![でのに])|ご自由にお[持取]\S*|免费|免費|무료(?: ?배포)?|^[^\p{L}\p{N}]*(?:take )?free[^\p{L}\p{N}]*$|\bfree$|\bgratuite?s?\b/giu;
 
 // A discount, a banknote or a threshold, or an old price with an arrow to the new one.
 const NOT_A_PRICE_AFTER =
   /^ ?(?:引|割|OFF|オフ|お[得ト]|おと|札|玉|硬貨|以[上下内]|未満|ごと|毎|分|相当|単位|まで|安|[→⇒]|のところ|할인|이상|优惠|纸币|bills?|notes?|coins?|de r[ée]duction)/i;
 const NOT_A_PRICE_BEFORE =
   /(?:通常(?:価格|合計)?|単品合計|総額|(?:通販|書店|委託)(?:価格|では?|は)?|送料|手数料|税抜|save|\+)[ :(]*$/i;
-const SENTENCE_END = /(?:ください|下さい|ます|ません|でした)\W*$/;
+const SENTENCE_END = /(?:ください|下さい|ます|ません|でした)[^\p{L}\p{N}]*$/u;
 const SHARED_BEFORE = /(?:各種?|すべて|全て|全品|どれでも|一律|均一|ALL|each|각|每\S)[ :]*$/i;
 const SHARED_AFTER = /^[ /(]*(?:均一|each|ea\b|chacun|l'unité)/i;
 const NUMBERED = /(?:vol\.?|no\.|#)$/i;
 
 // With its mark missing or misread, an amount must be round and end its line, bar one stray letter.
-const STRAY_END = /^(?:[^\d\spPgｇ枚部個冊本名人年号字頁曲種話%/:]{0,1}|\W*(?:税込\W*)?|[ .]?\S?e?n)[!\s]*$/u;
+const STRAY_END =
+  /^(?:[^\d\spPgｇ枚部個冊本名人年号字頁曲種話%/:]{0,1}|[^\p{L}\p{N}]*(?:税込[^\p{L}\p{N}]*)?|[ .]?\S?e?n)[!\s]*$/u;
 const LETTER_JUST_BEFORE = /(?:[A-XZa-z\d/:.×#@_-])$/;
 const MISREAD_PREFIX = /(?:^|(?<= ))[Y半羊Vv*]$/;
 

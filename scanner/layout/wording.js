@@ -45,7 +45,7 @@ const VARIANT = new RegExp(String.raw`^(?:${VARIANT_WORDS}|[+十&・/() ])+$`, "
 export const ALONE = /[単单][品体]|本のみ|新刊のみ/;
 
 const SPACE_NUMBER =
-  /^\W*(?:(?:スペース|space|table|stand|booth|no\.?)\s?:?\s?)?(?:[東西南北东][\d ]{0,2}(?:ホール|地区|館)?\s?)?(?:[A-Za-z1ぁ-んァ-ヶ木工力才夕卜口]\s?[-ー−]?\s?\d\d\s?(?:a?b|a|[,・·.-]\d\d)?)\W*$/i;
+  /^[^\p{L}\p{N}]*(?:(?:スペース|space|table|stand|booth|no\.?)\s?:?\s?)?(?:[東西南北东][\d ]{0,2}(?:ホール|地区|館)?\s?)?(?:[A-Za-z1ぁ-んァ-ヶ木工力才夕卜口]\s?[-ー−]?\s?\d\d\s?(?:a?b|a|[,・·.-]\d\d)?)[^\p{L}\p{N}]*$/iu;
 const EVENT_DETAILS =
   /(?<![a-z])C1\d\d|コミケ|コミックマーケット|コミティア|COMITIA|COMIC ?CITY|例大祭|文学フリマ|技術書典|[1-3一二]日目|DAY ?[1-3]|20\d\d ?[年./-] ?\d\d? ?[月./-] ?\d|\d\d?[/月]\d\d?日? ?\(?[月火水木金土日]\)|[東西南北东]\d? ?[A-Zぁ-んァ-ヶ]-?\d\d[ab]/i;
 const CONTACT =
