@@ -26,7 +26,7 @@ function rowsOf(pair, pairs, blocks) {
   const row = (tag, named, name, sure) => ({
     name: clip(name),
     price: tag.price,
-    box: hull([tag.box, (named ?? tag).box]),
+    box: (named ?? tag).box,
     doubts: {
       name: !sure || named.lines.some(({ confidence }) => confidence < SURE.confidence),
       price: tag.doubtful || tag.confidence < SURE.confidence,

@@ -2,6 +2,7 @@ import { create } from "zustand";
 import { connectDatabase } from "../services/database";
 import { getIdentity } from "../services/identity";
 import { watchInstallation } from "../services/installation";
+import { startSync } from "../services/sync";
 import { startUsage } from "../services/usage";
 import { refreshBooth, watchBooth } from "./booth";
 import { loadCarts, watchCarts } from "./cart";
@@ -33,6 +34,7 @@ const FIRST_PAINT_MS = 300;
 export function startBackgroundWork() {
   const timer = setTimeout(() => {
     watchInstallation();
+    startSync();
     startUsage();
   }, FIRST_PAINT_MS);
   return () => clearTimeout(timer);

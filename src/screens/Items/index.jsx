@@ -7,6 +7,7 @@ import { Inline } from "../../components/atoms/Inline";
 import { Banner } from "../../components/molecules/Banner";
 import { EmptyState } from "../../components/molecules/EmptyState";
 import { Screen } from "../../components/molecules/Screen";
+import { useReservationRefresh } from "../../state/useReservationRefresh";
 import { ItemRow } from "./ItemRow";
 import { styles } from "./styles";
 import { useShownBooth } from "./useShownBooth";
@@ -16,6 +17,7 @@ export function ItemsScreen({ navigation }) {
   const booth = useShownBooth();
   const { circle, shelf } = booth;
   const [sorting, setSorting] = useState(false);
+  useReservationRefresh();
 
   const actions = sorting ? (
     <Button testID="items-sort" icon="checkmark" label={t("common.done")} onPress={() => setSorting(false)} />
