@@ -14,7 +14,7 @@ import {
   tap,
 } from "./support/app.js";
 import { chooseBackup, confirmRestore, download, restoreBackup } from "./support/backup.js";
-import { expect, test } from "./support/test.js";
+import { buyCredits, expect, test } from "./support/cloud.js";
 
 const VERSION_1 = readFileSync(new URL("../src/data/backup/fixtures/version-1.json", import.meta.url));
 const BOOK = { name: "新刊", price: 500, stock: 10 };
@@ -97,4 +97,26 @@ test("the safety copy comes back, in the app or as a file, after a warning about
   await expectStock(page, AWKWARD_NAME, 5);
   await restoreBackup(page, copy.path);
   await expectStock(page, "新刊", 7);
+});
+
+test("on a new phone, the credits follow the backup only after a separate confirmation", async ({ page, newPage }) => {
+  await onboard(page);
+  await buyCredits(page);
+  await openMore(page, "backup");
+  const backup = await download(page, "backup-export");
+
+  const newPhone = await newPage();
+  await onboard(newPhone);
+  await restoreBackup(newPhone, backup.path);
+  await tap(newPhone, "backup-move");
+  await tap(newPhone, "cancel");
+  await openMore(page, "store");
+  await tap(page, "buy-scan_credits_5");
+  await expect(shown(page, "store-credits")).toHaveText("10");
+
+  await tap(newPhone, "backup-move");
+  await tap(newPhone, "confirm");
+  await expect(newPhone.getByText("Moved to this phone")).toBeVisible();
+  await openMore(newPhone, "store");
+  await expect(shown(newPhone, "store-credits")).toHaveText("10");
 });

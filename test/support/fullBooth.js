@@ -4,6 +4,7 @@ import { getActiveEvent, putEvent, setActiveEvent } from "../../src/data/events.
 import { deleteItem, saveItem } from "../../src/data/items.js";
 import { putPage } from "../../src/data/reservationPages.js";
 import { voidSale } from "../../src/data/sales.js";
+import { setSetting } from "../../src/data/settings.js";
 import { startChecklist } from "../../src/screens/Checklist/queries.js";
 import { putExpense } from "../../src/screens/Expenses/queries.js";
 import { sell, setUpBooth } from "./booth.js";
@@ -42,6 +43,7 @@ export async function setUpFullBooth(db) {
     await correctStock(tx, { id: book, circleId }, { reason: "sample", qty: 1 });
     await putExpense(tx, { id: tx.newId(), date: "2026-12-01", category: "printing", amount: 18000, note: "50部" });
     await startChecklist(tx, ["釣り銭", "敷き布"]);
+    await setSetting(tx, "listing", { space: "東A-12b", description: "", images: ["data:image/jpeg;base64,/9j/"] });
     await putPage(tx, { eventId, published: false, cutoffAt: tx.now(), pageSlug: null });
     await tx.run("INSERT INTO cash_boxes VALUES (?, 10000, ?, ?)", [eventId, '{"500":3,"1000":9}', tx.now()]);
     await tx.run("INSERT INTO reservations VALUES (?, ?, 1, 'みかん', 'open', ?)", [reservationId, eventId, tx.now()]);

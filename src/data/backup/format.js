@@ -3,6 +3,7 @@ import { z } from "zod";
 import { checklistItem, expense } from "../../../core/books.js";
 import { DENOMINATIONS } from "../../../core/cash.js";
 import { LIMITS } from "../../../core/limits.js";
+import { listingDraft } from "../../../core/listing.js";
 import * as rule from "../../../core/schemas.js";
 import { CORRECTION_REASONS } from "../../../core/stock.js";
 import { LANGUAGES } from "../../../locales/index.js";
@@ -14,7 +15,7 @@ const MB = 1024 * 1024;
 
 export const FORMAT = "booth-register-backup";
 export const VERSION = 1;
-export const BACKUP_LIMITS = { fileBytes: 512 * MB, recordBytes: 8 * MB, depth: 8 };
+export const BACKUP_LIMITS = { fileBytes: 512 * MB, recordBytes: 16 * MB, depth: 8 };
 
 export const header = z.object({
   format: z.literal(FORMAT),
@@ -25,7 +26,12 @@ export const header = z.object({
 });
 
 /** The settings that travel, with their rules. Any other belongs to the device, and a restore leaves it alone. */
-const SETTINGS = { activeEventId: id, checklistStarted: z.boolean() };
+const SETTINGS = {
+  activeEventId: id,
+  checklistStarted: z.boolean(),
+  statisticsOptOut: z.boolean(),
+  listing: listingDraft,
+};
 
 const paidInFull = ({ method, total, received, change }) =>
   received === null ? change === null : method === "cash" && change === received - total;
@@ -35,9 +41,10 @@ const sale = rule.sharedSale
     at: instant,
     circleId: id,
     deviceId: z.string().min(1).max(LIMITS.name),
-    received: amount.nullable(),
-    change: amount.nullable(),
-    memo: rule.text(LIMITS.memo),
+    // No stricter than the Register, or one odd sale would make every later backup useless.
+    received: z.int().nullable(),
+    change: z.int().min(0).nullable(),
+    memo: z.string().max(LIMITS.memo * 2),
     synced: z.boolean(),
     lines: z.array(rule.saleLine.extend({ id })).min(1).max(LIMITS.cartLines),
   })

@@ -1,5 +1,6 @@
 import { withLargeCache } from "../largeCache.js";
 import { resetSync } from "../syncState.js";
+import { getStatisticsOn, setStatisticsOn } from "../usage.js";
 import { CLEARED_TABLES, REBUILT_TABLES } from "./format.js";
 import { readBackup } from "./read.js";
 import { addSafetyCopy, dropOldSafetyCopies } from "./safetyCopies.js";
@@ -8,6 +9,7 @@ import { TABLES } from "./tables.js";
 const SAFETY_COPY_SHARE = 0.25;
 
 async function replaceAll(tx, source, { preferences, onProgress = () => {} }) {
+  const statisticsWereOn = await getStatisticsOn(tx);
   await addSafetyCopy(tx, { preferences, onProgress: (part) => onProgress(part * SAFETY_COPY_SHARE) });
 
   // Sections may come in any order. SQLite checks the references at the commit, and then turns this off again.
@@ -19,6 +21,8 @@ async function replaceAll(tx, source, { preferences, onProgress = () => {} }) {
     onRecords: (section, records) => TABLES[section].insert(tx, records),
     onProgress: (part) => onProgress(SAFETY_COPY_SHARE + part * (1 - SAFETY_COPY_SHARE)),
   });
+  // A file can turn statistics off, and never on.
+  if (!statisticsWereOn || !(await getStatisticsOn(tx))) await setStatisticsOn(tx, false);
   await dropOldSafetyCopies(tx);
   await resetSync(tx);
   return summary;

@@ -19,7 +19,8 @@ import { saveItem } from "../items.js";
 import { countUnsentSales } from "../outbox.js";
 import { totalsBy } from "../reports.js";
 import { voidSale } from "../sales.js";
-import { getSetting, setSetting } from "../settings.js";
+import { countUsage, getStatisticsOn, setStatisticsOn } from "../usage.js";
+import { getWallet, updateWallet } from "../wallet.js";
 import { CLEARED_TABLES, DEVICE_TABLES, REBUILT_TABLES, SECTIONS } from "./format.js";
 import { restoreBackup } from "./restore.js";
 import { KEPT_COPIES, listSafetyCopies, safetyCopySource } from "./safetyCopies.js";
@@ -191,12 +192,30 @@ test("what belongs to the device is not in the file, and outlasts a restore", as
     await tx.run(
       "INSERT INTO share_sessions VALUES ('a', 'b', 'owner', 'c', 'PASSPHRASE', '', NULL, 1, NULL, '[]', '{}')",
     );
-    await setSetting(tx, "wallet", { credits: 7 });
+    await updateWallet(tx, { credits: 7 });
   });
   assert.doesNotMatch(await backupText(db), /device-token|PASSPHRASE|wallet/);
-  await restoreText(db, VERSION_1);
+  await restoreText(db, await backupText(db));
   assert.equal((await dumpTables(db)).secrets[0].value, "device-token");
-  assert.deepEqual(await db.read((tx) => getSetting(tx, "wallet")), { credits: 7 });
+  assert.equal((await db.read(getWallet)).credits, 7);
+});
+
+test("statistics stay on only if both the device and the file have them on", async () => {
+  for (const [onDevice, inFile] of [
+    [true, true],
+    [true, false],
+    [false, true],
+    [false, false],
+  ]) {
+    const db = await opened(setUpBooth);
+    await db.write((tx) => setStatisticsOn(tx, inFile));
+    const text = await backupText(db);
+    await db.write((tx) => setStatisticsOn(tx, onDevice));
+    await db.write((tx) => countUsage(tx, "launch"));
+    await restoreText(db, text);
+    assert.equal(await db.read(getStatisticsOn), onDevice && inFile);
+    assert.equal((await dumpTables(db)).usage_counts.length, Number(onDevice && inFile));
+  }
 });
 
 test("a helper's restore drops carts, returns to their own booth and queues unsent sales again", async () => {

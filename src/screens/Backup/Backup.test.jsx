@@ -11,6 +11,9 @@ import { useBooth } from "../../state/booth";
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
+// The chart cannot be told to stop its fade, whose frames would outlive the test.
+jest.useFakeTimers({ advanceTimers: true, doNotFake: ["queueMicrotask", "nextTick"] });
+
 async function shared(button) {
   shareAsync.mockClear();
   await press(button);

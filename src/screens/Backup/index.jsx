@@ -6,6 +6,7 @@ import { BusyDialog } from "../../components/molecules/BusyDialog";
 import { Card } from "../../components/molecules/Card";
 import { Screen } from "../../components/molecules/Screen";
 import { describeError } from "../../services/i18n";
+import { MoveHere } from "./MoveHere";
 import { SafetyCopies } from "./SafetyCopies";
 import { useBackup } from "./useBackup";
 
@@ -40,6 +41,7 @@ export function BackupScreen() {
           onPress={actions.restoreFile}
         />
       </Card>
+      <MoveHere />
       <SafetyCopies onRestore={actions.restoreCopy} onExport={actions.exportCopy} />
       <BusyDialog progress={progress} />
     </Screen>
