@@ -16,7 +16,7 @@ async function load(host) {
 
 expose({
   async scan(pixels, lang, host) {
-    const tesseract = { load: host.loadTesseract, read: host.readWithTesseract };
+    const tesseract = { read: (strip, language) => host.readWithTesseract(strip, language) };
     paddle ??= await load(host);
     const lines = await readLines(pixels, lang, { paddle, tesseract }, (value) => host.onProgress(value));
     return findMenu(lines, pixels);

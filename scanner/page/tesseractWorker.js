@@ -2,12 +2,10 @@ import { expose } from "comlink";
 import { createTesseract } from "../read/tesseract.js";
 import { unpack } from "./assets.js";
 
-let tesseract;
+let packedAsset;
+const tesseract = createTesseract(async (name) => unpack(await packedAsset(name)));
 
 expose({
-  load(language, packedAsset) {
-    tesseract ??= createTesseract(async (name) => unpack(await packedAsset(name)));
-    return tesseract.load(language);
-  },
-  read: (strip, language) => tesseract.read(strip, language),
+  connect: (source) => void (packedAsset = source),
+  read: tesseract.read,
 });

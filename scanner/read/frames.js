@@ -13,6 +13,15 @@ export function frameOfQuad([a, b, c, d]) {
   };
 }
 
+/** The frame around a stretch of a line, between two places from 0 to 1 along its writing. */
+export function partOf({ x, y, width, height, angle, vertical }, from, to) {
+  const shift = (from + to) / 2 - 0.5;
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  return vertical
+    ? { x: x - shift * height * sin, y: y + shift * height * cos, width, height: height * (to - from), angle }
+    : { x: x + shift * width * cos, y: y + shift * width * sin, width: width * (to - from), height, angle };
+}
+
 /** The RGBA pixels under a frame, straightened and scaled to `width` by `height`. */
 export function cut(picture, frame, width, height) {
   const data = new Uint8ClampedArray(width * height * 4);

@@ -1,11 +1,13 @@
-// PP-OCRv4: the detector finds lines, and the recogniser reads digits, Latin letters and most kanji.
+// PP-OCRv4: the detector finds lines, and the recogniser reads them, with our own layer on top for Japanese.
 import { DetectionService, Image } from "paddleocr";
+import { FEATURES, withFeatures } from "../japanese/features.js";
+import { japaneseMerger } from "../japanese/merge.js";
+import { decodeLetters, stepsOf } from "./decode.js";
 import { frameOfQuad } from "./frames.js";
 
-export const STRIP_HEIGHT = 48;
-const DETECTION = { channelOrder: "bgr", maxSideLength: 960, boxScoreThreshold: 0.5, unclipRatio: 1.8 };
+const DETECTION = { channelOrder: "bgr", limitType: "resize_long", boxScoreThreshold: 0.5, unclipRatio: 1.8 };
 
-function toTensor(ort, { width, height, data }) {
+export function toTensor(ort, { width, height, data }) {
   const area = width * height;
   const values = new Float32Array(3 * area);
   for (let pixel = 0; pixel < area; pixel++) {
@@ -14,26 +16,13 @@ function toTensor(ort, { width, height, data }) {
   return new ort.Tensor("float32", values, [1, 3, height, width]);
 }
 
-function decode({ data, dims: [, steps, classes] }, alphabet) {
-  const letters = [];
-  let previous = 0;
-  for (let step = 0; step < steps; step++) {
-    const scores = data.subarray(step * classes, (step + 1) * classes);
-    let best = 0;
-    for (let index = 1; index < classes; index++) if (scores[index] > scores[best]) best = index;
-    if (best !== 0 && best !== previous) {
-      letters.push({ text: alphabet[best], confidence: scores[best], at: (step + 0.5) / steps });
-    }
-    previous = best;
-  }
-  return letters;
-}
-
 /** `asset(name)` gives the bytes of a model. */
 export async function loadPaddle(ort, asset) {
-  const open = async (name) => ort.InferenceSession.create(await asset(name));
-  const detector = new DetectionService(ort, await open("detector"), DETECTION);
-  const recogniser = await open("recogniser");
+  // Without planned blocks, the memory of one large picture is reused for the many small strips that follow.
+  const open = (model) => ort.InferenceSession.create(model, { enableMemPattern: false, intraOpNumThreads: 1 });
+  const detector = new DetectionService(ort, await open(await asset("detector")), DETECTION);
+  const recogniser = await open(withFeatures(await asset("recogniser")));
+  const japaneseLayer = await open(await asset("japanese-layer"));
   const alphabet = [
     "",
     ...new TextDecoder()
@@ -42,15 +31,25 @@ export async function loadPaddle(ort, asset) {
       .split("\n"),
     " ",
   ];
+  const merge = japaneseMerger(alphabet);
 
   return {
-    async detect({ width, height, data }) {
-      const boxes = await detector.run(new Image(width, height, 4, data));
+    /** Frames around the lines found when the picture is scaled to `side` pixels on its longer side. */
+    async detect({ width, height, data }, side) {
+      const boxes = await detector.run(new Image(width, height, 4, data), { maxSideLength: side });
       return boxes.map(({ points }) => frameOfQuad(points));
     },
-    async read(strip) {
-      const outputs = await recogniser.run({ [recogniser.inputNames[0]]: toTensor(ort, strip) });
-      return decode(outputs[recogniser.outputNames[0]], alphabet);
+
+    /** The letters of a strip. Each one's `at` is its place along the strip, from 0 to 1. */
+    async read(strip, japanese) {
+      const outputs = await recogniser.run({ x: toTensor(ort, strip) });
+      const steps = stepsOf(outputs[recogniser.outputNames[0]]);
+      let letters = decodeLetters(steps, alphabet);
+      if (japanese) {
+        const { chances } = await japaneseLayer.run({ features: outputs[FEATURES] });
+        letters = merge(letters, steps, stepsOf(chances));
+      }
+      return letters.map(({ text, confidence, step }) => ({ text, confidence, at: (step + 0.5) / steps.length }));
     },
   };
 }

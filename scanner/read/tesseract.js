@@ -2,6 +2,7 @@
 import createCore from "tesseract.js-core/tesseract-core-simd-lstm.js";
 
 const LSTM_ONLY = 1;
+const ONE_LINE = 7;
 
 const startCore = (binary) =>
   new Promise((resolve, reject) => {
@@ -21,7 +22,9 @@ export function createTesseract(asset) {
     const api = new core.TessBaseAPI();
     if (api.Init(null, language, LSTM_ONLY) !== 0) throw new Error(`Tesseract could not load ${language}`);
     core.FS.unlink(`${language}.traineddata`);
+    api.SetPageSegMode(ONE_LINE);
     api.SetVariable("tessedit_do_invert", "0");
+    api.SetVariable("preserve_interword_spaces", "1");
     return { core, api };
   }
 
@@ -31,29 +34,19 @@ export function createTesseract(asset) {
   }
 
   return {
-    load: async (language) => void (await reader(language)),
-
     /** Reads one line of grey pixels, dark on white, into letters with a confidence from 0 to 1. */
-    async read({ width, height, data, mode }, language) {
+    async read({ width, height, data }, language) {
       const { core, api } = await reader(language);
       const header = new TextEncoder().encode(`P5 ${width} ${height} 255\n`);
       const file = new Uint8Array(header.length + data.length);
       file.set(header);
       file.set(data, header.length);
       core.FS.writeFile("/input", file);
-      api.SetPageSegMode(mode);
       api.SetImageFile(1, 0);
       api.Recognize(null);
-      const lines = JSON.parse(api.GetJSONText()).blocks.flatMap((block) => block.paragraphs.flatMap((p) => p.lines));
-      return lines
-        .flatMap((line) => line.words)
-        .flatMap((word) =>
-          word.symbols.map(({ text, confidence }, index) => ({
-            text,
-            confidence: Math.min(confidence, (confidence + word.confidence) / 2) / 100,
-            startsWord: index === 0,
-          })),
-        );
+      const letters = [...api.GetUTF8Text().trim().replace(/\s+/g, " ")];
+      const confidence = api.MeanTextConf() / 100;
+      return letters.map((text, index) => ({ text, confidence, at: (index + 0.5) / letters.length }));
     },
   };
 }
