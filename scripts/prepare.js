@@ -3,7 +3,7 @@
 import { relative } from "node:path";
 import { root, run } from "./run.js";
 
-if (relative(root, process.env.npm_config_local_prefix) !== "") {
+if (relative(root, process.env.npm_config_local_prefix ?? root) !== "") {
   // The other project's options, such as --global and --omit, must not reach the build's own install.
   run("npm", ["run", "prepack", "--global=false", "--include=dev", "--prefix", "."]);
 }
