@@ -28,11 +28,11 @@ export async function openCircle(server, { items = [makeItem()], circle, event: 
     ...device,
     event,
     items,
-    snapshot: (change) =>
-      device.put("/snapshot", {
-        ...{ version: ++version, cursor: 0, circle: { ...CIRCLE, ...circle }, events: [], items, reservations: [] },
-        ...change,
-      }),
+    snapshotBody: (change) => ({
+      ...{ version: ++version, cursor: 0, circle: { ...CIRCLE, ...circle }, events: [], items, reservations: [] },
+      ...change,
+    }),
+    snapshot: (change) => device.put("/snapshot", owner.snapshotBody(change)),
     async publish(change) {
       const settings = { version: ++version, event, published: true, cutoffAt: null, ...change };
       return `/r/${(await device.post("/reservations/settings", settings)).body.pageSlug}`;

@@ -5,12 +5,13 @@ import { eventsOnShow } from "./snapshot.js";
 
 const WATCHED = [...OUTBOX_TABLES, "share_sessions", "sync_state"];
 
-export const DELAYS = {
+const DELAYS = {
   /** Lets the Register finish drawing, and gathers a burst of changes into one round. */
   afterChange: 300,
   firstRetry: 2_000,
-  /** While sharing or published, and the longest wait between retries. A crowded hall is connected but dead. */
-  live: 30_000,
+  longestRetry: 30_000,
+  /** While sharing or published. A crowded hall is connected but dead, so a quiet socket proves nothing. */
+  live: 60_000,
   /** Afterwards, when only a helper's late upload can still arrive. */
   idle: 180_000,
 };
@@ -41,7 +42,7 @@ export function keepSynced({ db, sync, listen, onError }) {
   function delayOf({ linked, session, onShow }, error) {
     const movedAway = error?.code === "circle_elsewhere";
     failures = error && !movedAway ? failures + 1 : 0;
-    if (failures > 0) return Math.min(DELAYS.firstRetry * 2 ** (failures - 1), DELAYS.live);
+    if (failures > 0) return Math.min(DELAYS.firstRetry * 2 ** (failures - 1), DELAYS.longestRetry);
     if (session || (onShow && !movedAway)) return DELAYS.live;
     return linked ? DELAYS.idle : null;
   }
