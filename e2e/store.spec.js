@@ -3,6 +3,7 @@ import { businessDate } from "../core/dates.js";
 import { makePhoto } from "../test/support/photos.js";
 import { SISTER_APP_KEY, sisterApp } from "../test/support/sister.js";
 import { expectAccessible, onboard, openMore, shown, tap } from "./support/app.js";
+import { download, restoreBackup } from "./support/backup.js";
 import { buyCredits } from "./support/cloud.js";
 import { expect, test } from "./support/test.js";
 
@@ -91,5 +92,18 @@ test.describe("with a sister app", () => {
     await toggle.click();
     await expect(toggle).toBeChecked();
     expect((await sister.search({ q: "a-12" })).circles).toHaveLength(1);
+  });
+
+  test("a backup from before the consent does not hide that the circle is listed", async ({ page }) => {
+    await onboard(page);
+    await openMore(page, "backup");
+    const earlier = await download(page, "backup-export");
+    await openMore(page, "listing");
+    await tap(page, "listing-toggle");
+    await tap(page, "confirm");
+    await expect(shown(page, "listing-toggle")).toBeChecked();
+    await restoreBackup(page, earlier.path);
+    await openMore(page, "listing");
+    await expect(shown(page, "listing-toggle")).toBeChecked();
   });
 });

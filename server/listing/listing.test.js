@@ -49,6 +49,7 @@ for (const database of DATABASES) {
         "422 image_unreadable",
       );
       assert.equal(outcome(await publish(owner, { images: Array(5).fill(photo) })), "400 invalid_request");
+      assert.deepEqual((await publish(owner, { images: Array(100_000).fill(0) })).body.fields, ["/images"]);
       assert.equal((await sister.search({})).circles[0].space, DETAILS.space);
     });
 

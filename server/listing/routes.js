@@ -2,7 +2,7 @@ import { z } from "zod";
 import { listingDetails, MAX_LISTING_IMAGES } from "../../core/listing.js";
 import { ApiError } from "../errors.js";
 import { base64Image, cleanImage } from "../images.js";
-import { perDevice } from "../limits.js";
+import { listOf, perDevice } from "../limits.js";
 import { readPurchasedDays } from "../wallet/ledger.js";
 import { countRegistrants, deleteListing, isListed, listingIdOf, replaceListing } from "./queries.js";
 
@@ -17,9 +17,9 @@ export default async function listingRoutes(app) {
     {
       // Devices are free to make, so an address has a ceiling of its own on storing images.
       onRequest: app.limiter({ max: Math.ceil(config.addressRateLimit / 100), timeWindow: "1 hour" }),
-      bodyLimit: 16 * 1024 * 1024,
+      bodyLimit: 8 * 1024 * 1024,
       config: { rateLimit: perDevice(20) },
-      schema: { body: listingDetails.extend({ images: z.array(base64Image).max(MAX_LISTING_IMAGES) }) },
+      schema: { body: listingDetails.extend({ images: listOf(base64Image, MAX_LISTING_IMAGES) }) },
     },
     async ({ device, body: { images, ...details } }, reply) => {
       await replaceListing(db, device.circleId, details, await Promise.all(images.map(cleanImage)));

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { MAX_USAGE_ROWS } from "../../core/usage.js";
 import { forgetHourly } from "../housekeeping.js";
+import { listOf } from "../limits.js";
 import { addUsage, forgetOldBatches } from "./queries.js";
 
 // A name is `launch` or a screen's. It is letters only, so it can carry no figure.
@@ -9,7 +10,7 @@ const usageCount = z.strictObject({
   name: z.string().regex(/^[A-Za-z]{1,40}$/),
   count: z.int().min(1).max(100_000),
 });
-const usageBatch = z.strictObject({ batchId: z.uuid(), counts: z.array(usageCount).max(MAX_USAGE_ROWS) });
+const usageBatch = z.strictObject({ batchId: z.uuid(), counts: listOf(usageCount, MAX_USAGE_ROWS) });
 
 export default async function usageRoutes(app) {
   forgetHourly(app, () => forgetOldBatches(app.db));

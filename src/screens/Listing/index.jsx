@@ -13,9 +13,10 @@ import { MenuImages } from "./MenuImages";
 import { loadListing } from "./queries";
 import { useListing } from "./useListing";
 
-function Listing({ event, draft }) {
+function Listing({ listing }) {
+  const { event } = listing;
   const { t } = useTranslation();
-  const { form, name, listed, busy, toggle, save } = useListing({ event, draft });
+  const { form, name, listed, busy, toggle, save } = useListing(listing);
   return (
     <Screen
       footer={
@@ -61,5 +62,5 @@ function Listing({ event, draft }) {
 export function ListingScreen() {
   const circleId = useBooth((state) => state.ownCircle.id);
   const query = useDbQuery(["listing", circleId], loadListing);
-  return <QueryView query={query}>{(listing) => <Listing key={circleId} {...listing} />}</QueryView>;
+  return <QueryView query={query}>{(listing) => <Listing key={circleId} listing={listing} />}</QueryView>;
 }

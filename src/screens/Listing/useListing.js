@@ -11,7 +11,7 @@ import { db } from "../../services/database";
 import { Notifier } from "../../services/Notifier";
 import { useBooth } from "../../state/booth";
 import { fetchListed, publishListing, withdrawListing } from "./api";
-import { saveDraft } from "./queries";
+import { recordConsent, saveDraft } from "./queries";
 
 const EMPTY_DRAFT = { space: "", description: "", images: [] };
 const STATUS = ["listed"];
@@ -24,7 +24,7 @@ async function checkListed({ signal }) {
   return listed;
 }
 
-export function useListing({ event, draft }) {
+export function useListing({ event, draft, mayBeListed }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { name, listedInSister: listed, sisterConsentAt } = useBooth((state) => state.ownCircle);
@@ -32,7 +32,7 @@ export function useListing({ event, draft }) {
   useDiscardGuard(form.formState.isDirty);
 
   // The switch follows the server, which a lost reply or a restored backup can leave in another state.
-  useQuery({ queryKey: STATUS, queryFn: checkListed, enabled: Boolean(sisterConsentAt), subscribed: useIsFocused() });
+  useQuery({ queryKey: STATUS, queryFn: checkListed, enabled: mayBeListed, subscribed: useIsFocused() });
 
   async function change(request, nowListed) {
     try {
@@ -53,7 +53,7 @@ export function useListing({ event, draft }) {
       message: t("listing.consentBody"),
       action: t("listing.agree"),
     });
-    if (agreed) await db.write((tx) => updateOwnCircle(tx, { sisterConsentAt: tx.now() }));
+    if (agreed) await db.write(recordConsent);
     return agreed;
   }
 
