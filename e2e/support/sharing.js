@@ -15,7 +15,7 @@ export async function publishPage(page) {
 export async function submitReservation(attendee, quantities, nickname = "ゆき") {
   for (const [name, qty] of Object.entries(quantities)) await attendee.getByLabel(name).fill(String(qty));
   await attendee.locator("#nickname").fill(nickname);
-  await attendee.getByRole("button").click();
+  await Promise.all([attendee.waitForEvent("load"), attendee.getByRole("button").click()]);
 }
 
 /** Creates a session, and gives its passphrase. */

@@ -2,8 +2,8 @@ import { randomBytes } from "node:crypto";
 import { lockCircle } from "../devices/queries.js";
 import { putEvent } from "../sharing/events.js";
 
-/** 128 random bits, for an address that cannot be guessed. */
-export const newKey = () => randomBytes(16).toString("base64url");
+/** 128 random bits, for an address that cannot be guessed. Hex, since apps cut a trailing - or _ off a link. */
+export const newKey = () => randomBytes(16).toString("hex");
 
 const withEvents = (db) =>
   db("reservation_pages as page")

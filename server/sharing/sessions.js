@@ -7,6 +7,9 @@ import { putEvent } from "./events.js";
 import { addMember, currentMember, endMember, endMembers, findMember, GRACE_MS, listMembers } from "./members.js";
 import { hasSnapshot } from "./snapshots.js";
 
+/** A sale made just before a removal may carry a later time, since the phone stamps it. */
+const CLOCK_SKEW_MS = 5 * 60_000;
+
 const newPassphrase = () =>
   Array.from({ length: PASSPHRASE_LENGTH }, () => PASSPHRASE_ALPHABET[randomInt(PASSPHRASE_ALPHABET.length)]).join("");
 
@@ -92,7 +95,7 @@ export async function removeMember(trx, bus, circleId, id) {
   await lockCircle(trx, circleId);
   const member = (await listMembers(trx, [circleId])).find((candidate) => candidate.id === id);
   if (!member) return;
-  await endMember(trx, member, Date.now());
+  await endMember(trx, member, Date.now() + CLOCK_SKEW_MS);
   await setPassphrase(trx, { circleId, id: member.sessionId }, newPassphrase());
   await announce(trx, bus, "member_left", member);
 }

@@ -68,7 +68,7 @@ export const leave = (device, { id }) => device.post("/sessions/leave", { id, at
 export const upload = async (device, ...sales) =>
   (await device.post("/sales", { sales })).body.results.map(({ refused }) => refused);
 
-export const newFormKey = () => randomBytes(16).toString("base64url");
+export const newFormKey = () => randomBytes(16).toString("hex");
 
 export const formFields = (quantities, { nickname = "ゆき", formKey = newFormKey() } = {}) =>
   new URLSearchParams([

@@ -7,7 +7,7 @@ import { ApiError } from "../../errors.js";
 
 export const QTY_PREFIX = "qty-";
 
-const key = z.string().regex(/^[\w-]{22}$/);
+const key = z.string().regex(/^[0-9a-f]{32}$/);
 const fields = z.object({ formKey: key }).catchall(z.string());
 const nickname = requiredText(RESERVATION_LIMITS.nickname);
 

@@ -97,7 +97,7 @@ test("a helper's offline sales of a repriced, deleted item reach the books after
 test("what a removed helper sells is kept, shown as refused, and sent after joining again", async () => {
   const { owner, helper, book } = await openShared();
   await owner.sync.removeMember((await helper.session()).id);
-  await helper.sell({ [book]: 1 }, { at: new Date(Date.now() + 1000).toISOString() });
+  await helper.sell({ [book]: 1 }, { at: new Date(Date.now() + 600_000).toISOString() });
   await helper.settle();
   assert.equal(await helper.db.read(countRefusedSales), 1);
   await helper.join(owner);
