@@ -52,3 +52,5 @@ const { NativeModules } = require("react-native");
 for (const name of ["RNCDatePicker", "RNCTimePicker", "RNCMaterialDatePicker", "RNCMaterialTimePicker"]) {
   NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
 }
+
+jest.mock("react-native-webview", () => ({ WebView: () => null }));
