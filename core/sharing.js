@@ -1,6 +1,7 @@
 // What the app and the server say to each other about staff sharing and stock.
 import { z } from "zod";
 import { LIMITS } from "./limits.js";
+import { listOf } from "./lists.js";
 import { RESERVATION_STATUSES } from "./reservations.js";
 import * as rules from "./schemas.js";
 import { sumOf } from "./tax.js";
@@ -47,7 +48,12 @@ export const sharedEvent = z.object({
 const itemCountOf = (sale) => sumOf(sale.lines, ({ qty }) => qty);
 
 /** A sale as it is uploaded. Check it with `isSound`. */
-export const uploadedSale = rules.sharedSale.extend({ circleId: rules.id, itemCount: z.int() });
+export const uploadedSale = rules.sharedSale.extend({
+  circleId: rules.id,
+  itemCount: z.int(),
+  lines: listOf(z.unknown(), LIMITS.cartLines).pipe(rules.sharedSale.shape.lines),
+  moves: listOf(rules.sharedSale.shape.moves.element, LIMITS.items),
+});
 
 export const isSound = (sale) =>
   rules.addsUp(sale) && sale.itemCount === itemCountOf(sale) && sale.moves.every(({ qty }) => qty <= LIMITS.stock);
@@ -72,7 +78,7 @@ const snapshotItem = z.object({
   taxRate: rules.taxRate.nullable(),
   consignment: z.boolean(),
   adult: z.boolean(),
-  components: rules.components.nullable(),
+  components: listOf(z.unknown(), LIMITS.setComponents).pipe(rules.components).nullable(),
   sort: z.int(),
   deleted: z.boolean(),
 });
@@ -90,9 +96,10 @@ export const snapshot = z.object({
   version: z.int().min(1),
   cursor: z.int().min(0),
   circle: snapshotCircle,
-  events: z.array(sharedEvent).max(SHARING_LIMITS.snapshotEvents),
-  items: z.array(snapshotItem).max(SHARING_LIMITS.snapshotItems).refine(hasAllComponents),
-  reservations: z
-    .array(z.object({ id: rules.id, status: z.enum(RESERVATION_STATUSES) }))
-    .max(SHARING_LIMITS.snapshotStatuses),
+  events: listOf(sharedEvent, SHARING_LIMITS.snapshotEvents),
+  items: listOf(snapshotItem, SHARING_LIMITS.snapshotItems).refine(hasAllComponents),
+  reservations: listOf(
+    z.object({ id: rules.id, status: z.enum(RESERVATION_STATUSES) }),
+    SHARING_LIMITS.snapshotStatuses,
+  ),
 });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { listOf } from "../../core/lists.js";
 import { id, instant } from "../../core/schemas.js";
 import { isSound, joinForm, sharedEvent, SHARING_LIMITS, snapshot, uploadedSale } from "../../core/sharing.js";
 import { ApiError } from "../errors.js";
@@ -15,7 +16,7 @@ const MEGABYTE = 1024 * 1024;
 const FAILED_JOINS = 10;
 
 // Each sale is checked by itself, so that a bad one holds up no other.
-const upload = z.object({ sales: z.array(z.looseObject({ id })).min(1).max(SHARING_LIMITS.uploadSales) });
+const upload = z.object({ sales: listOf(z.looseObject({ id }), SHARING_LIMITS.uploadSales) });
 const changes = z.object({ after: z.coerce.number().int().min(0).default(0) });
 
 function soundSale(candidate) {

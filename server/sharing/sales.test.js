@@ -47,6 +47,16 @@ for (const database of DATABASES) {
       assert.doesNotMatch(JSON.stringify(await server.db("shared_sales")), /秘密/);
     });
 
+    test("an upload or a snapshot past its limits, or with a broken set, is refused whole", async () => {
+      const { owner } = await openBooth();
+      const junk = Array(500_000).fill(0);
+      assert.deepEqual(await upload(owner, owner.sale({ lines: junk })), ["invalid_sale"]);
+      assert.deepEqual(await upload(owner), []);
+      assert.deepEqual((await owner.post("/sales", { sales: junk })).body.fields, ["/sales"]);
+      const brokenSet = { ...owner.items[0], components: [{ itemId: randomUUID(), qty: 1 }] };
+      for (const items of [junk, [brokenSet], [null]]) assert.equal((await owner.snapshot({ items })).status, 400);
+    });
+
     test("a sale never changes, and only its seller or the owner voids it", async () => {
       const { owner, session, helper } = await openBooth();
       const other = await addHelper(server, session);
