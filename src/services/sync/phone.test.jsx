@@ -10,8 +10,6 @@ import { listenToSession } from "./socket";
 
 jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openURL: jest.fn() }));
 jest.mock("./keepSynced");
-// As on a phone.
-delete globalThis.MessageEvent;
 jest.mock("../http", () => ({
   serverUrl: "https://booth.example",
   http: { get: jest.fn(), put: jest.fn(), post: jest.fn() },
@@ -56,6 +54,7 @@ test("sync sleeps until it is needed, then follows the connection and the foregr
 });
 
 test("the socket sends its token first, and passes messages on where there is no MessageEvent", async () => {
+  delete globalThis.MessageEvent;
   const opened = [];
   class WebSocket extends EventTarget {
     readyState = 1;

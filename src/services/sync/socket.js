@@ -2,14 +2,13 @@ import ReconnectingWebSocket from "partysocket/ws";
 
 const REFUSED = 4403;
 
-// partysocket copies each message into a MessageEvent, which React Native does not define.
-globalThis.MessageEvent ??= class MessageEvent extends Event {};
-
 /**
  * Listens to the device's session, reconnecting with backoff. The server says `ready` on each connection, and a
  * refusal arrives as `refused`. `WebSocket` is needed only where there is no global one. Gives a function that closes it.
  */
 export function listenToSession({ serverUrl, register, WebSocket }, onMessage) {
+  // partysocket copies each message into a MessageEvent, which React Native does not define.
+  globalThis.MessageEvent ??= class MessageEvent extends Event {};
   const socket = new ReconnectingWebSocket(`${serverUrl.replace(/^http/, "ws")}/sessions/socket`, [], {
     WebSocket,
     // Each device waits a different time, so that a restarted server is not met by the whole hall at once.
