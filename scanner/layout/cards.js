@@ -1,5 +1,6 @@
 // The cards, bands and rules of a menu, found as the patches of smooth ground that edges enclose.
 import { centreX, centreY, clamp, gapX, gapY, heightOf, widthOf } from "./boxes.js";
+import { colourGap } from "./type.js";
 
 const GRID = 500;
 const EDGE = 14;
@@ -109,6 +110,11 @@ export function findCards(picture, sheet) {
   return { groundOf, ruledApart };
 }
 
-/** From 0 for text on different cards to 1 for text on the same one. */
-export const sharedGround = (a, b) =>
-  [...a].reduce((sum, [patch, share]) => sum + Math.min(share, b.get(patch) ?? 0), 0);
+/**
+ * From 0 for text on different cards to 1 for text on the same one. A picture can cut one card's ground in two,
+ * so ground of the same colour counts for something.
+ */
+export function sharedGround(a, b) {
+  const same = [...a.patches].reduce((sum, [patch, share]) => sum + Math.min(share, b.patches.get(patch) ?? 0), 0);
+  return Math.max(same, colourGap(a.ground, b.ground) < 16 ? 0.35 : 0);
+}

@@ -13,7 +13,7 @@ import { measureType } from "./type.js";
 import { ALONE } from "./wording.js";
 
 /** Far above any menu. They keep a page of small print from taking minutes. */
-export const LAYOUT_LIMITS = { lines: 400, letters: 200, prices: 100 };
+const LAYOUT_LIMITS = { lines: 400, letters: 200, prices: 100 };
 
 const SURE = { score: 0, lead: 0.8, confidence: 0.85 };
 const ALTERNATIVES = 4;

@@ -7,7 +7,7 @@ import { GOODS, isQuoted, letterCount, nameIn, SET } from "./wording.js";
 const KIND = {
   title: 0,
   pairing: -1,
-  bullet: -1.2,
+  bullet: -1.9,
   prose: -1.8,
   badge: -3.2,
   spec: -4.5,
@@ -19,18 +19,19 @@ const KIND = {
   noise: -9,
 };
 
-export const EVIDENCE = {
+const EVIDENCE = {
   /** For each doubling of type size. */
-  size: 2,
+  size: 1.8,
   weight: 0.8,
   quoted: 0.8,
-  set: 0.9,
-  goods: 0.5,
+  set: 1.3,
+  goods: 0.9,
   afterBadge: 0.7,
-  overSpec: 0.8,
-  repeated: 0.4,
-  inHeader: -3,
-  overArt: -1.2,
+  overSpec: 1,
+  repeated: 0.2,
+  underTitle: -1,
+  inHeader: -3.6,
+  overArt: -1.5,
   unsure: -4,
   oneLetter: -2.5,
   twoLetters: -0.6,
@@ -48,6 +49,13 @@ function leadsTo(first, second, reach) {
   if (sameRow(a, b)) return a.left < b.left && gapX(a, b) < reach;
   return a.top < b.top && gapY(a, b) < reach && gapX(a, b) < 0;
 }
+
+/** Whether a block is smaller text that runs on below a title, before any price: its subtitle, blurb or contents. */
+const follows = (block, title, tags) =>
+  title.size > 1.2 * block.size &&
+  leadsTo(title, block, 3 * title.size) &&
+  sharedGround(title, block) > 0.5 &&
+  !tags.some((tag) => leadsTo(title, tag, 3 * title.size) && leadsTo(tag, block, 3 * title.size));
 
 export function alike(a, b) {
   const longest = Math.max(a.length, b.length);
@@ -72,7 +80,7 @@ function headerTest(blocks, tags, page) {
       const adjoins =
         (mark.kind === "space" || atEdge(mark)) &&
         distance(mark.box, block.box) < 0.7 * block.size &&
-        sharedGround(mark.patches, block.patches) > 0.5;
+        sharedGround(mark, block) > 0.5;
       return inBand || adjoins;
     });
 }
@@ -85,6 +93,7 @@ export function judgeNames(blocks, tags, page) {
   const inHeader = headerTest(blocks, tags, page);
   const ofKind = (...kinds) => blocks.filter(({ kind }) => kinds.includes(kind));
   const [badges, details] = [ofKind("badge"), ofKind("spec", "prose", "bullet")];
+  const titles = ofKind("title").filter((block) => !inHeader(block));
   const named = worded.map((block) => ({ ...block, name: nameIn(block.text) }));
 
   return named.map((block) => {
@@ -95,14 +104,18 @@ export function judgeNames(blocks, tags, page) {
       weight: clamp(Math.log2(block.weight / usualWeight) || 0, -0.6, 0.6),
       quoted: isQuoted(text),
       set: SET.test(name) && letters < 16,
-      goods: GOODS.test(name) && letters < 16,
-      afterBadge: badges.some(
-        (badge) => leadsTo(badge, block, 1.2 * size) || (block.vertical && distance(badge.box, box) < size),
-      ),
-      overSpec: details.some((detail) => detail.size < size && leadsTo(block, detail, 1.2 * size)),
+      goods: block.kind === "title" && GOODS.test(name) && letters < 16,
+      afterBadge:
+        block.kind !== "bullet" &&
+        badges.some(
+          (badge) => leadsTo(badge, block, 1.2 * size) || (block.vertical && distance(badge.box, box) < size),
+        ),
+      overSpec:
+        block.kind !== "bullet" && details.some((detail) => detail.size < size && leadsTo(block, detail, 1.2 * size)),
       repeated: named.some(
         (other) => other !== block && alike(other.name, name) && distance(other.box, box) < widthOf(page) / 2,
       ),
+      underTitle: titles.some((title) => follows(block, title, tags)),
       inHeader: inHeader(block),
       overArt: block.clutter,
       unsure: Math.max(0, 0.8 - Math.min(...block.lines.map(({ confidence = 1 }) => confidence))),

@@ -5,11 +5,11 @@ import { placementCosts } from "./placement.js";
 import { colourGap, setAlike } from "./type.js";
 import { ALONE, SET } from "./wording.js";
 
-export const PAIRING = {
+const PAIRING = {
   /** A price goes without a name rather than take one that scores below this. */
   floor: -5,
-  sameStyle: 0.9,
-  samePlace: 0.9,
+  sameStyle: 1.2,
+  samePlace: 1.3,
   /** A second price for a title that already has one. */
   reuse: -0.8,
 };

@@ -1,7 +1,8 @@
 // Cuts each line into its prices and the text around them.
-import { distance, gapX, median, sameRow } from "./boxes.js";
+import { distance, gapX, gapY, median, misalignment, sameRow } from "./boxes.js";
 import { findPrices, tidy } from "./prices.js";
-import { isVariant, kindOf, letterCount, withoutPriceLabel } from "./wording.js";
+import { setAlike } from "./type.js";
+import { isPriceLabel, isVariant, kindOf, letterCount, withoutPriceLabel } from "./wording.js";
 
 const advance = (text) => [...text].reduce((sum, letter) => sum + (letter < "\u2000" ? 0.58 : 1), 0);
 
@@ -33,7 +34,7 @@ function cutLine(line) {
     const lead = withoutPriceLabel(line.text.slice(from, start).replace(from > 0 ? AFTERWORD : "", ""));
     if (isVariant(lead))
       Object.assign(tag, { variant: lead.replace(/^[※・]|[:\s]+$/g, ""), box: slice(line, from, end) });
-    else if (letterCount(lead) > 1) texts.push(textPiece(lead, from, start, { beside: tag }));
+    else if (letterCount(lead) > 1 && !isPriceLabel(lead)) texts.push(textPiece(lead, from, start, { beside: tag }));
     else tag.box = slice(line, from, end);
     tags.push(tag);
   });
@@ -51,20 +52,29 @@ function cutLine(line) {
   return { tags, texts };
 }
 
-/** A variant or a 各 that was found as a line of its own belongs to the price on its right. */
+/** A label, a variant or a 各 that was found as a line of its own belongs to the price on its right. */
 function attachLabel(tag, texts) {
-  const label = texts.find(
-    ({ box, text }) =>
-      sameRow(box, tag.box) &&
-      box.left < tag.box.left &&
-      gapX(box, tag.box) < 3 * tag.size &&
-      (isVariant(text) || /^各$/.test(text)),
-  );
+  const label = texts.find(({ box, text, size, kind }) => {
+    const gap = sameRow(box, tag.box) && box.left < tag.box.left ? gapX(box, tag.box) / tag.size : Infinity;
+    return isVariant(text) ? gap < 3 : gap < 1 && (kind === "label" || (isPriceLabel(text) && size < tag.size));
+  });
   if (!label) return;
   label.kind = "label";
   tag.box = { ...tag.box, left: label.box.left };
   if (isVariant(label.text)) tag.variant ??= label.text;
-  else tag.shared = true;
+  tag.shared ||= /各$/.test(label.text);
+}
+
+/** The reader often loses a bullet, so a line set like the bulleted one next to it is taken as part of the list. */
+function completeLists(texts) {
+  const bullets = texts.filter(({ kind }) => kind === "bullet");
+  const adjoins = (text, bullet) =>
+    setAlike(text, bullet, 1.15) &&
+    gapY(text.box, bullet.box) < text.size &&
+    misalignment(text.box, bullet.box) < 1.5 * text.size &&
+    text.weight < 1.25 * bullet.weight;
+  for (const text of texts)
+    if (text.kind === "title" && bullets.some((bullet) => adjoins(text, bullet))) text.kind = "bullet";
 }
 
 /** `tags` are the prices that the menu asks, and `texts` everything else, each with its `kind`. `measure` adds how a piece is set. */
@@ -78,8 +88,12 @@ export function cutIntoPieces(lines, measure) {
   const markedSize = median(found.filter(({ marked }) => marked).map(({ size }) => size)) ?? 0;
   const leastSize = Math.min(0.6 * markedSize, median(texts.map(({ size }) => size)) ?? 0);
   const replaced = (tag) =>
-    tag.struck && found.some((other) => other.price < tag.price && distance(other.box, tag.box) < 2.5 * other.size);
+    tag.struck &&
+    found.some(
+      (other) => other.price > 0 && other.price < tag.price && distance(other.box, tag.box) < 2.5 * other.size,
+    );
   const tags = found.filter((tag) => (tag.marked || tag.size > leastSize) && !replaced(tag));
   for (const tag of tags) attachLabel(tag, texts);
+  completeLists(texts);
   return { tags, texts };
 }

@@ -3,23 +3,22 @@ import { centreX, centreY, gapX, gapY, heightOf, hull, inFlow, misalignment, sam
 import { sharedGround } from "./cards.js";
 
 /** Distances are counted in sides of the page. */
-export const COST = {
-  nameAbove: 0,
-  nameLeft: 0,
-  nameRight: 1.6,
-  nameBelow: 2,
+const COST = {
+  nameLeft: 0.3,
+  nameRight: 2,
+  nameBelow: 1.7,
   down: 4,
-  up: 14,
+  up: 17,
   along: 2.5,
-  aside: 6,
+  aside: 4.5,
   offColumn: 0.7,
   unaligned: 0.5,
-  priceBetween: 2.2,
-  otherCard: 2.2,
-  ruleBetween: 1.5,
+  priceBetween: 2.8,
+  otherCard: 1.9,
+  ruleBetween: 1.9,
   /** For each halving of a name's size below half that of its price. */
   dwarfed: 2,
-  sameLine: -1.6,
+  sameLine: -1.3,
   anotherLine: 2,
 };
 
@@ -30,7 +29,7 @@ function positionCost(name, price, size, side) {
 
   const aligned = misalignment(name, price) < size;
   const sideways = across > 0 ? COST.offColumn + COST.aside * across + (onLeft ? 0 : COST.nameRight / 2) : 0;
-  const vertical = centreY(name) < centreY(price) ? COST.nameAbove + COST.down * down : COST.nameBelow + COST.up * down;
+  const vertical = centreY(name) < centreY(price) ? COST.down * down : COST.nameBelow + COST.up * down;
   return vertical + sideways + (aligned ? 0 : COST.unaligned);
 }
 
@@ -55,6 +54,6 @@ export function placementCosts(slots, page, cards) {
     const near = position + dwarfed + COST.priceBetween * Math.min(between, 2) + (block.beside ? COST.anotherLine : 0);
     // Looking for rules reads the picture, which is not worth it for a pair that is already out of the running.
     const ruled = near < 6 && cards.ruledApart(block.box, slot.box);
-    return near + COST.otherCard * (1 - sharedGround(slot.patches, block.patches)) + (ruled ? COST.ruleBetween : 0);
+    return near + COST.otherCard * (1 - sharedGround(slot, block)) + (ruled ? COST.ruleBetween : 0);
   };
 }

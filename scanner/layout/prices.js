@@ -16,7 +16,7 @@ const FREE =
 
 // A discount, a banknote or a threshold, or an old price with an arrow to the new one.
 const NOT_A_PRICE_AFTER =
-  /^ ?(?:引|割|OFF|オフ|お[得ト]|おと|札|玉|硬貨|以[上下内]|未満|ごと|毎|分|相当|単位|まで|安|[→⇒]|のところ|할인|이상|优惠|纸币|bills?|notes?|coins?|de r[ée]duction)/i;
+  /^ ?(?:引|割|OFF|オフ|お[得ト]|おと|札|礼|机|杜|玉|王|硬貨|以[上下内]|未満|ごと|毎|分|相当|単位|まで|安|[→⇒]|のところ|할인|이상|优惠|纸币|bills?|notes?|coins?|de r[ée]duction)/i;
 const NOT_A_PRICE_BEFORE =
   /(?:通常(?:価格|合計)?|単品合計|総額|(?:通販|書店|委託)(?:価格|では?|は)?|送料|手数料|税抜|save|\+)[ :(]*$/i;
 const SENTENCE_END = /(?:ください|下さい|ます|ません|でした)[^\p{L}\p{N}]*$/u;
@@ -45,6 +45,7 @@ function kanjiValue(text) {
 export const tidy = (text) =>
   text
     .replace(/[！-～￥\s]/g, (letter) => letter.normalize("NFKC"))
+    .replace(/[力カ]?[-一ー](?=ド)/g, (run) => "カー".slice(-run.length))
     .replace(/[一二三四五六七八九ーニハ-][一二三四五六七八九ニハ]?[〇Oo0○◯]{2,}(?=円)/g, (run) =>
       run.replace(/./g, (letter) => KANJI_LOOKALIKES[letter] ?? letter),
     )
@@ -80,6 +81,10 @@ export function findPrices(text) {
   const isSentence = SENTENCE_END.test(text) && text.length > 14;
   if (isSentence) return [];
   if (amounts.length > 0) return amounts;
+  // Plainly a price, but not a readable one. It gives a row for the seller to fill in.
+  const unread = /[^\s\d]00円$|^¥\S{2,5}$/.exec(text);
+  if (unread)
+    return [{ price: null, marked: true, doubtful: true, shared: false, start: unread.index, end: text.length }];
   const [free] = text.matchAll(FREE);
   if (!free || text.length - free[0].length > 16) return [];
   return [

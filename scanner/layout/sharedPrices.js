@@ -1,10 +1,11 @@
 // A price such as 各500円 stands once for several names.
 import { centreX, centreY, distance, gapX, gapY, hull, sameRow } from "./boxes.js";
 import { sharedGround } from "./cards.js";
+import { alike } from "./names.js";
 import { setAlike } from "./type.js";
 import { GOODS } from "./wording.js";
 
-const LEAST_MERIT = -1.2;
+const LEAST_MERIT = -2.4;
 
 const within = (box, area) => gapX(box, area) < 0 && gapY(box, area) < 0;
 
@@ -15,7 +16,7 @@ function governing(block, shared) {
     return (
       (Math.abs(centreY(slot.box) - centreY(block.box)) + Math.abs(centreX(slot.box) - centreX(block.box)) / 4) *
       (follows ? 1 : 4) *
-      (2 - sharedGround(slot.patches, block.patches))
+      (2 - sharedGround(slot, block))
     );
   };
   return shared.reduce((best, pair) => (away(pair) < away(best) ? pair : best));
@@ -30,8 +31,10 @@ export function namesSharing(pair, pairs, blocks) {
   const free = blocks.filter(
     (block) =>
       ["title", "bullet"].includes(block.kind) &&
-      block.merit > LEAST_MERIT - (block.kind === "bullet" ? 1 : 0) &&
+      block.merit > LEAST_MERIT &&
       !block.inHeader &&
+      block.clutter < 0.6 &&
+      !pairs.some((other) => !other.slot.shared && other.block && alike(other.block.name, block.name)) &&
       !claimed.some((area) => within(block.box, area)) &&
       !shared.some((other) => other !== pair && other.block === block) &&
       governing(block, shared) === pair,
@@ -39,12 +42,12 @@ export function namesSharing(pair, pairs, blocks) {
 
   // Names of one kind line up in a row or a column.
   const linedUp = (a, b) => sameRow(a.box, b.box) || gapX(a.box, b.box) < 0;
+  const headsList = (block) => block === pair.block && GOODS.test(block.name);
   const families = free.map((seed) => {
-    const like = free.filter((block) => setAlike(seed, block, 1.2));
+    const like = free.filter((block) => setAlike(seed, block, 1.3) && !headsList(block));
     return like.filter((block) => like.some((other) => other !== block && linedUp(block, other)));
   });
-  const worth = (family) =>
-    family.reduce((sum, block) => sum + block.merit + 1.5 + sharedGround(block.patches, pair.slot.patches), 0);
+  const worth = (family) => family.reduce((sum, block) => sum + block.merit + 2 + sharedGround(block, pair.slot), 0);
   const family = families.reduce((best, next) => (worth(next) > worth(best) ? next : best), []);
   if (family.length < 2) return [];
 

@@ -14,7 +14,7 @@ const LEADING_BADGE = new RegExp(
   "iu",
 );
 
-export const SET = /セッ[トタ]|\bsets?\b|套装|세트|\blot\b|\bpack\b|bundle|詰め?合わ?せ|福袋/i;
+export const SET = /セ[ッツ][トタ]|セ[ッツ]$|\bsets?\b|套装|세트|\blot\b|\bpack\b|bundle|詰め?合わ?せ|福袋/i;
 export const GOODS = new RegExp(
   anyOf(`
     アクリル\\p{Script=Katakana}*ー?\\p{Script=Katakana}*ー? アクキー アクスタ キーホルダー 缶バッ[ジチ] バッジ ステッカー シール ポストカード ポスター タペストリー
@@ -45,7 +45,7 @@ const VARIANT = new RegExp(String.raw`^(?:${VARIANT_WORDS}|[+十&・/() ])+$`, "
 export const ALONE = /[単单][品体]|本のみ|新刊のみ/;
 
 const SPACE_NUMBER =
-  /^[^\p{L}\p{N}]*(?:(?:スペース|space|table|stand|booth|no\.?)\s?:?\s?)?(?:[東西南北东][\d ]{0,2}(?:ホール|地区|館)?\s?)?(?:[A-Za-z1ぁ-んァ-ヶ木工力才夕卜口]\s?[-ー−]?\s?\d\d\s?(?:a?b|a|[,・·.-]\d\d)?)[^\p{L}\p{N}]*$/iu;
+  /^[^\p{L}\p{N}]*(?:(?:スペース|space|table|stand|booth|no\.?)\s?:?\s?)?(?:[東西南北东][\d ]{0,2}(?:ホール|地区|館)?\s?)?(?:[A-Za-z1ぁ-んァ-ヶ木工力才夕卜口]\s?[-ー−]?\s?\d[\dlIO]\s?(?:a?b|a|[,・·.-]\d\d)?)[^\p{L}\p{N}]*$/iu;
 const EVENT_DETAILS =
   /(?<![a-z])C1\d\d|コミケ|コミックマーケット|コミティア|COMITIA|COMIC ?CITY|例大祭|文学フリマ|技術書典|[1-3一二]日目|DAY ?[1-3]|20\d\d ?[年./-] ?\d\d? ?[月./-] ?\d|\d\d?[/月]\d\d?日? ?\(?[月火水木金土日]\)|[東西南北东]\d? ?[A-Zぁ-んァ-ヶ]-?\d\d[ab]/i;
 const CONTACT =
@@ -53,7 +53,7 @@ const CONTACT =
 const HEADING =
   /^[\p{P}\p{S}\s]*(?:本日の)?(?:お?品書き?|おしながき|(?:頒布物?|既刊|新刊|作品)一覧|頒布物|メニュー|menu|price ?list|line ?up|goods|books?|items?|info(?:rmation)?|sample|見本|サンプル|(?:既刊|新刊)?[・&]?グッズ|その他|タイトル|品名|区分|仕様|お願い|お知らせ|ご?注意(?:事項)?|(?:セット|収録)?内容|品书|菜单|메뉴)[\p{P}\p{S}\s]*$/iu;
 const NOTICE =
-  /^[※*]|ください|下さい|お願い|ません|残部|お一人|おひとり|購入制限|[部冊点個限]まで|通販|お?支払|決済|[釣お][り銭つ]{2}|年齢確認|身分証|取り置き|please|merci|cash only|限购/i;
+  /^[※*]|ください|下さい|円以上|円[札玉]|助かり|遠慮|お願い|ません|残部|お一人|おひとり|購入制限|[部冊点個限]まで|通販|お?支払|決済|[釣お][り銭つ]{2}|年齢確認|身分証|取り置き|please|merci|cash only|限购/i;
 const PROSE = /[。、,]$|(?:です|ます|でした|ました|である|ている|お?話|物語|など|収録|습니다)[!。…♪]*$|[a-z]{2}\.$/;
 const BULLET = /^(?:[・·•●○◆◇■□▶▷★☆◎+-]|[①-⑳]|\d\d?[.)] ?(?=\D))\s*/;
 const PAIRING = /^\S{1,8} ?[×✕] ?\S{1,10}$/u;
@@ -82,7 +82,14 @@ export function nameIn(text) {
 
 export const isQuoted = (text) => /[「『【《«]|[」』】》»]$/.test(text);
 
-export const isVariant = (text) => letterCount(text) > 0 && VARIANT.test(text.replace(/^[※・]|[:\s]+$/g, "").trim());
+/** Whether text beside a price says which version it is for. Small type is often misread, so one telling word will do. */
+export const isVariant = (text) =>
+  letterCount(text) > 0 &&
+  (VARIANT.test(text.replace(/^[※・]|[:\s]+$/g, "").trim()) ||
+    (letterCount(text) <= 6 && /版$|のみ$|^DL|電子|付き$/.test(text.trim())));
+
+/** Whether text beside a price is 会場頒価 or the like, even with half of its letters misread. */
+export const isPriceLabel = (text) => /^(?=.*[会場场頒颁布価值値格])[\p{Script=Han}\P{L}]{1,5}$/u.test(text.trim());
 
 /** Text beside a price, without words such as 会場頒価 that only say that it is one. */
 export const withoutPriceLabel = (text) =>
