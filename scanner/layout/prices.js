@@ -82,7 +82,7 @@ export function findPrices(text) {
   if (isSentence) return [];
   if (amounts.length > 0) return amounts;
   // Plainly a price, but not a readable one. It gives a row for the seller to fill in.
-  const unread = /[^\s\d]00円$|^¥\S{2,5}$/.exec(text);
+  const unread = /[^\s\d]00円$|^¥(?!\d\d)\S{2,5}$/.exec(text);
   if (unread)
     return [{ price: null, marked: true, doubtful: true, shared: false, start: unread.index, end: text.length }];
   const [free] = text.matchAll(FREE);
