@@ -123,6 +123,9 @@ export async function simulateDay(seed, surroundings) {
   if (!(await owner.session())) await owner.sync.createSession();
   for (const helper of helpers) if (!(await helper.session())) await helper.join(owner);
   await quieten(world);
+  // Once more, now that no later change is coming to cover up what a stale request might do.
+  for (const deliver of late.toReversed()) await deliver();
+  await quieten(world);
   await assertBooks(world);
   await assertServer(world);
 }
