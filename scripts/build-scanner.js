@@ -3,11 +3,12 @@ import { createHash } from "node:crypto";
 import { existsSync, mkdirSync, readFileSync, renameSync, statSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { fileURLToPath } from "node:url";
-import { gzipSync } from "node:zlib";
+import { gunzipSync, gzipSync } from "node:zlib";
 import { build } from "esbuild";
 import { root } from "./run.js";
 
 export const SCANNER_PAGE = join(root, "src/assets/generated/scanner.html");
+const PIECE_LENGTH = 65_536;
 const STAMP = `${SCANNER_PAGE}.sha256`;
 
 const packaged = (path) => join(root, "node_modules", path);
@@ -41,8 +42,11 @@ const sha256 = (text) => createHash("sha256").update(text).digest("base64");
 const stored = (id, text) => `<script type="text/plain" id="${id}">${text}</script>`;
 
 function pack([id, path]) {
-  const bytes = readFileSync(path);
-  return stored(id, (path.endsWith(".gz") ? bytes : gzipSync(bytes)).toString("base64"));
+  const file = readFileSync(path);
+  const [bytes, zipped] = path.endsWith(".gz") ? [gunzipSync(file), file] : [file, gzipSync(file)];
+  const pieces = zipped.toString("base64").match(new RegExp(`.{1,${PIECE_LENGTH}}`, "g"));
+  const elements = pieces.map((piece) => `<script type="text/plain">${piece}</script>`);
+  return `<div id="${id}" data-size="${bytes.length}">${elements.join("")}</div>`;
 }
 
 /** Writes the page, unless its code and assets are unchanged. */

@@ -40,4 +40,8 @@ export const settleTwins = (text) =>
   text
     .replace(KATAKANA_RUN, settleRun)
     .replace(/[ぁぃぅぇぉゃゅょァィゥェォャュョ]/g, settleSize)
+    .replace(/[ー【】…―-](?=[〇O][〇O]|[一二三四五六七八九][〇O])/g, "一")
+    .replace(/(?<=[ァ-ヴ力])-(?=[ァ-ヴ])/g, "ー")
+    .replace(/(?<=[ァ-ヴ])し(?=[ァ-ヴ])/g, "レ")
+    .replace(/力(?=ー)/g, "カ")
     .replace(/(?<=セ)ツ(?=ト)/g, "ッ");

@@ -8,10 +8,13 @@ import { unpack } from "./assets.js";
 let paddle;
 
 async function load(host) {
-  const asset = async (name) => unpack(await host.asset(name));
+  const asset = (name) => unpack(host.asset, name);
   ort.env.wasm.numThreads = 1;
   ort.env.wasm.wasmBinary = await asset("onnx-runtime");
-  return loadPaddle(ort, asset);
+  const loaded = await loadPaddle(ort, asset);
+  // The runtime has been compiled by now, and would otherwise keep its 15 MB of source.
+  ort.env.wasm.wasmBinary = undefined;
+  return loaded;
 }
 
 expose({

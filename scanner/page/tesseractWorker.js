@@ -3,7 +3,7 @@ import { createTesseract } from "../read/tesseract.js";
 import { unpack } from "./assets.js";
 
 let packedAsset;
-const tesseract = createTesseract(async (name) => unpack(await packedAsset(name)));
+const tesseract = createTesseract((name) => unpack(packedAsset, name));
 
 expose({
   connect: (source) => void (packedAsset = source),

@@ -27,7 +27,7 @@ export function cut(picture, frame, width, height) {
   const data = new Uint8ClampedArray(width * height * 4);
   const [cos, sin] = [Math.cos(frame.angle), Math.sin(frame.angle)];
   // Shrinking averages several samples a pixel, or thin strokes would fall between them.
-  const samples = Math.min(4, Math.max(1, Math.round(frame.height / height)));
+  const samples = Math.min(4, Math.max(1, Math.round(frame.height / height + 0.2)));
   const source = picture.data;
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {

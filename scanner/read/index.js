@@ -1,8 +1,9 @@
 // Pixels to lines. A line is a frame (frames.js) with its `text`, a `confidence` from 0 to 1, and `vertical`.
+import { withAmountReread } from "./amounts.js";
 import { findFrames, overlap } from "./detect.js";
-import { partOf } from "./frames.js";
-import { greyStrip, horizontalStrip, verticalStrip } from "./strips.js";
-import { confidenceOf, spacedText, textOf } from "./words.js";
+import { withEnds } from "./ends.js";
+import { greyStrip, horizontalStrip, starkStrip, verticalStrip } from "./strips.js";
+import { confidenceOf, evidence, spacedText, textOf } from "./words.js";
 
 /** PP-OCR has no Hangul and few accents, so Tesseract gives a second reading. */
 const SECOND_READERS = {
@@ -11,11 +12,12 @@ const SECOND_READERS = {
 };
 const VERTICAL_RATIO = 1.45;
 const SURE = 0.85;
+const CLEARLY_BETTER = 0.3;
+/** Lines longer than this many heights are mostly blurbs and notices, and are narrowed to read faster. */
+const LONG_LINE = 9;
+const TITLE_HEIGHT = 0.022;
+const SQUEEZE = { usual: 0.95, long: 0.82, second: 1.1 };
 const PROGRESS = { started: 0.1, found: 0.3 };
-
-/** About how many more letters were read rightly than wrongly. */
-const evidence = (letters) =>
-  letters.reduce((sum, { text, confidence }) => sum + (text === " " ? 0 : 2 * confidence - 1), 0);
 
 /** Tesseract's words, but with PP-OCR's amount, since PP-OCR reads digits better. */
 function secondOpinion(first, second, { needed }) {
@@ -28,46 +30,43 @@ function secondOpinion(first, second, { needed }) {
   return [...second.slice(0, rival.index), ...better, ...second.slice(rival.index + rival[0].length)];
 }
 
-async function readFrame(picture, frame, lang, { paddle, tesseract }) {
-  const read = async ({ strip, ink, size }, vertical) => {
-    const second = SECOND_READERS[lang];
-    const reading = second && tesseract.read(greyStrip(ink), second.language);
-    const letters = await paddle.read(strip, lang === "ja");
-    return { ...frame, size, vertical, letters: second ? secondOpinion(letters, await reading, second) : letters };
-  };
-  const better = (a, b) => (evidence(b.letters) > evidence(a.letters) + 0.3 ? b : a);
+const better = (a, b) => (evidence(b.letters) > evidence(a.letters) + CLEARLY_BETTER ? b : a);
 
-  if (frame.height < VERTICAL_RATIO * frame.width) {
-    const line = await read(horizontalStrip(picture, frame, frame.width > 10 * frame.height ? 0.85 : 1), false);
-    const worthAnotherLook =
-      confidenceOf(line.letters) < SURE && frame.height > 0.025 * picture.height && frame.width < 10 * frame.height;
-    if (!worthAnotherLook) return line;
-    const wider = { ...frame, width: frame.width + frame.height * 0.3, height: frame.height * 1.15 };
-    return better(line, { ...line, letters: (await read(horizontalStrip(picture, wider, 0.85), false)).letters });
-  }
-  const column = await read(verticalStrip(picture, frame), true);
-  if (confidenceOf(column.letters) >= SURE) return column;
-  // Latin text on a spine or in a column lies on its side.
-  const turned = { ...frame, width: frame.height, height: frame.width, angle: frame.angle + Math.PI / 2 };
-  return better(column, await read(horizontalStrip(picture, turned), true));
+async function readStrip({ strip, ink }, lang, { paddle, tesseract }) {
+  const second = SECOND_READERS[lang];
+  const [others, letters] = await Promise.all([
+    second && tesseract.read(greyStrip(ink), second.language),
+    paddle.read(strip, lang === "ja"),
+  ]);
+  return second ? secondOpinion(letters, others, second) : letters;
 }
 
-/** In a line of mixed text PP-OCR can drop a zero, so an amount is read once more on its own. */
-async function withAmountReread(picture, line, lang, { paddle }) {
-  const amount = /[¥￥][\d,.]+|\d[\d,.]*円/.exec(textOf(line.letters));
-  const roundAlready = /[1-9],?\d?00(?!\d)/.test(amount?.[0]) && confidenceOf(line.letters) > SURE;
-  if (!amount || line.vertical || roundAlready || lang !== "ja" || line.letters.length - amount[0].length < 2)
-    return line;
-  const [start, end] = [amount.index, amount.index + amount[0].length];
-  const margin = (0.6 * line.size) / line.width;
-  const [from, to] = [line.letters[start].at - margin, line.letters[end - 1].at + margin];
-  const letters = await paddle.read(horizontalStrip(picture, partOf(line, from, to)).strip, true);
-  const again = /[¥￥][\d,.]+0|\d[\d,.]*0円/.exec(textOf(letters));
-  if (!again || again[0].length < amount[0].length) return line;
-  const placed = letters
-    .slice(again.index, again.index + again[0].length)
-    .map((letter) => ({ ...letter, at: from + letter.at * (to - from) }));
-  return { ...line, letters: [...line.letters.slice(0, start), ...placed, ...line.letters.slice(end)] };
+async function readRow(picture, frame, read) {
+  const attempt = async (strip) => ({ ...frame, size: strip.size, vertical: false, letters: await read(strip) });
+  const isLong = frame.width > LONG_LINE * frame.height;
+  const line = await attempt(horizontalStrip(picture, frame, isLong ? SQUEEZE.long : SQUEEZE.usual));
+  const isProminent = !isLong && frame.width > 1.5 * frame.height && frame.height > TITLE_HEIGHT * picture.height;
+  if (!isProminent || confidenceOf(line.letters) >= SURE) return line;
+  const roomier = horizontalStrip(picture, { ...frame, height: frame.height * 1.2 }, SQUEEZE.second);
+  return better(line, await attempt(starkStrip(roomier)));
+}
+
+async function readColumn(picture, frame, read) {
+  const attempt = async (strip) => ({ ...frame, size: strip.size, vertical: true, letters: await read(strip) });
+  const column = await attempt(verticalStrip(picture, frame));
+  if (confidenceOf(column.letters) >= SURE) return column;
+  // Latin text in a column lies on its side.
+  const turned = { ...frame, width: frame.height, height: frame.width, angle: frame.angle + Math.PI / 2 };
+  return better(column, await attempt(horizontalStrip(picture, turned)));
+}
+
+async function readFrame(picture, found, lang, engines) {
+  const read = (strip) => readStrip(strip, lang, engines);
+  const vertical = found.height >= VERTICAL_RATIO * found.width;
+  const frame = withEnds(picture, found, vertical);
+  if (vertical) return readColumn(picture, frame, read);
+  const line = await readRow(picture, frame, read);
+  return lang in SECOND_READERS ? line : withAmountReread(picture, line, read);
 }
 
 /** A far line takes the place of the close lines under it when it reads better than they do together. */
@@ -93,7 +92,7 @@ export async function readLines(picture, lang, engines, onProgress) {
   const lines = [];
   for (const frame of frames) {
     onProgress(PROGRESS.found + ((1 - PROGRESS.found) * lines.length) / frames.length);
-    lines.push(await withAmountReread(picture, await readFrame(picture, frame, lang, engines), lang, engines));
+    lines.push(await readFrame(picture, frame, lang, engines));
   }
   onProgress(1);
   return lines

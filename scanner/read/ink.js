@@ -5,7 +5,7 @@ const CHANNELS = [0, 1, 2];
 
 const middle = (values) => values.sort((a, b) => a - b)[values.length >> 1];
 const distanceAt = (data, pixel, [red, green, blue]) =>
-  Math.hypot(data[pixel * 4] - red, data[pixel * 4 + 1] - green, data[pixel * 4 + 2] - blue);
+  Math.sqrt((data[pixel * 4] - red) ** 2 + (data[pixel * 4 + 1] - green) ** 2 + (data[pixel * 4 + 2] - blue) ** 2);
 const colourOf = (data, pixels) => CHANNELS.map((channel) => middle(pixels.map((pixel) => data[pixel * 4 + channel])));
 
 function rimOf(width, height) {
@@ -47,4 +47,13 @@ export function band(counts) {
   while (start > 0 && inked(start - 1)) start--;
   while (end < counts.length && inked(end)) end++;
   return [start, end];
+}
+
+/** The number of times that each row passes between ink and ground: many through text, few through a shape. */
+export function crossings({ width, height, mask }) {
+  const counts = new Array(height).fill(0);
+  mask.forEach((value, pixel) => {
+    if (pixel % width > 0 && value > 128 !== mask[pixel - 1] > 128) counts[Math.floor(pixel / width)]++;
+  });
+  return counts;
 }

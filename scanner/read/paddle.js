@@ -3,9 +3,8 @@ import { DetectionService, Image } from "paddleocr";
 import { FEATURES, withFeatures } from "../japanese/features.js";
 import { japaneseMerger } from "../japanese/merge.js";
 import { decodeLetters, stepsOf } from "./decode.js";
-import { frameOfQuad } from "./frames.js";
 
-const DETECTION = { channelOrder: "bgr", limitType: "resize_long", boxScoreThreshold: 0.5, unclipRatio: 1.8 };
+const DETECTION = { channelOrder: "bgr", boxScoreThreshold: 0.5, unclipRatio: 1.8 };
 
 export function toTensor(ort, { width, height, data }) {
   const area = width * height;
@@ -18,30 +17,38 @@ export function toTensor(ort, { width, height, data }) {
 
 /** `asset(name)` gives the bytes of a model. */
 export async function loadPaddle(ort, asset) {
-  // Without planned blocks, the memory of one large picture is reused for the many small strips that follow.
   const open = (model) => ort.InferenceSession.create(model, { enableMemPattern: false, intraOpNumThreads: 1 });
   const detector = new DetectionService(ort, await open(await asset("detector")), DETECTION);
-  const recogniser = await open(withFeatures(await asset("recogniser")));
-  const japaneseLayer = await open(await asset("japanese-layer"));
-  const alphabet = [
-    "",
-    ...new TextDecoder()
-      .decode(await asset("alphabet"))
-      .trimEnd()
-      .split("\n"),
-    " ",
-  ];
-  const merge = japaneseMerger(alphabet);
+
+  async function loadReader() {
+    const alphabet = [
+      "",
+      ...new TextDecoder()
+        .decode(await asset("alphabet"))
+        .trimEnd()
+        .split("\n"),
+      " ",
+    ];
+    return {
+      alphabet,
+      merge: japaneseMerger(alphabet),
+      recogniser: await open(withFeatures(await asset("recogniser"))),
+      japaneseLayer: await open(await asset("japanese-layer")),
+    };
+  }
+  // Wasm memory never shrinks. Loaded after the first detection, the reader reuses what that has freed.
+  let reader;
 
   return {
-    /** Frames around the lines found when the picture is scaled to `side` pixels on its longer side. */
-    async detect({ width, height, data }, side) {
-      const boxes = await detector.run(new Image(width, height, 4, data), { maxSideLength: side });
-      return boxes.map(({ points }) => frameOfQuad(points));
+    /** Four corners for each line in a picture whose sides are multiples of 32. */
+    async detect({ width, height, data }) {
+      const boxes = await detector.run(new Image(width, height, 4, data), { inputShape: [3, height, width] });
+      return boxes.map(({ points }) => points);
     },
 
     /** The letters of a strip. Each one's `at` is its place along the strip, from 0 to 1. */
     async read(strip, japanese) {
+      const { alphabet, merge, recogniser, japaneseLayer } = await (reader ??= loadReader());
       const outputs = await recogniser.run({ x: toTensor(ort, strip) });
       const steps = stepsOf(outputs[recogniser.outputNames[0]]);
       let letters = decodeLetters(steps, alphabet);

@@ -1,10 +1,11 @@
 // A strip is a line of text as the recognisers want it: straight, horizontal and 48 pixels high.
 import { cut } from "./frames.js";
-import { band, profile, separateInk } from "./ink.js";
+import { band, crossings, profile, separateInk } from "./ink.js";
 
 const HEIGHT = 48;
 const STEP = 8;
 const LONGEST = 1600;
+const THIN_INK = 0.12;
 
 const inSteps = (width) => Math.min(LONGEST, Math.max(2 * STEP, Math.round(width / STEP) * STEP));
 
@@ -14,6 +15,28 @@ export function horizontalStrip(picture, frame, squeeze = 1) {
   const ink = separateInk(strip);
   const [top, bottom] = band(profile(ink, "rows"));
   return { strip, ink, size: ((bottom - top) / HEIGHT) * frame.height };
+}
+
+/** The frame narrowed to the rows that hold its ink, for small type on a line with large. */
+export function tightened(picture, frame) {
+  const rows = crossings(horizontalStrip(picture, frame).ink);
+  const least = 0.3 * Math.max(...rows);
+  const [top, bottom] = [rows.findIndex((count) => count >= least), rows.findLastIndex((count) => count >= least) + 1];
+  const shift = ((top + bottom) / 2 / HEIGHT - 0.5) * frame.height;
+  const [x, y] = [frame.x - shift * Math.sin(frame.angle), frame.y + shift * Math.cos(frame.angle)];
+  return { ...frame, x, y, height: Math.max(0.3, (1.4 * (bottom - top)) / HEIGHT) * frame.height };
+}
+
+/** Black on white, with hairlines thickened: a second view for pale, thin or brightly coloured type. */
+export function starkStrip({ ink, size }) {
+  const { width, height, mask } = ink;
+  const isThin = mask.reduce((sum, value) => sum + (value > 128), 0) < THIN_INK * mask.length;
+  const around = isThin ? [0, 1, width, width + 1] : [0];
+  const data = new Uint8ClampedArray(mask.length * 4);
+  mask.forEach((_, pixel) =>
+    data.fill(255 - Math.max(...around.map((offset) => mask[pixel + offset] ?? 0)), pixel * 4, pixel * 4 + 3),
+  );
+  return { strip: { width, height, data }, ink, size };
 }
 
 const COSTS = { cell: 0.15, unevenCell: 2, cutInk: 5 };

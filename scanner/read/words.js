@@ -7,6 +7,10 @@ export const textOf = (letters) => letters.map(({ text }) => text).join("");
 export const confidenceOf = (letters) =>
   letters.reduce((sum, { confidence }) => sum + confidence, 0) / (letters.length || 1);
 
+/** About how many more letters were read rightly than wrongly. */
+export const evidence = (letters) =>
+  letters.reduce((sum, { text, confidence }) => sum + (text === " " ? 0 : 2 * confidence - 1), 0);
+
 const advance = ({ text }) => (text > "\u2000" ? 1 : 0.6);
 
 /** The text with a space at each wide gap. `length` is the line's, in letter heights. Even letter spacing is no gap. */
