@@ -6,7 +6,7 @@ export const useStyles = makeStyles(({ colors }) => ({
     justifyContent: "center",
     overflow: "hidden",
     borderRadius: 6,
-    backgroundColor: colors.primarySoft,
+    backgroundColor: colors.mutedSoft,
   },
   image: { width: "100%", height: "100%" },
 }));

@@ -1,12 +1,12 @@
 import { makeStyles, space } from "../../../theme";
 
 export const useStyles = makeStyles(({ colors }) => ({
-  group: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  group: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
   option: {
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: space.s,
+    paddingHorizontal: space.xs,
     borderRadius: 10,
     borderWidth: 2,
     borderColor: colors.border,

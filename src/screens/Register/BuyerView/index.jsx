@@ -8,6 +8,7 @@ import { Button } from "../../../components/atoms/Button";
 import { Text } from "../../../components/atoms/Text";
 import { AmountRow } from "../../../components/molecules/AmountRow";
 import { LanguageChoice } from "../../../components/molecules/LanguageChoice";
+import { CONTENT_WIDTH } from "../../../theme";
 import { useQuote } from "../useQuote";
 import { useStyles } from "./styles";
 
@@ -22,7 +23,7 @@ export function BuyerView({ onClose }) {
   const { lines, subtotal, tax, total, change } = lastSale ?? quote;
   const { received } = lastSale ?? cart;
   const figure = formatYen(total);
-  const fontSize = Math.min((width * 1.4) / Math.max(figure.length, 5), height / 4);
+  const fontSize = Math.min((Math.min(width, CONTENT_WIDTH) * 1.4) / Math.max(figure.length, 5), height / 4);
 
   return (
     <Modal

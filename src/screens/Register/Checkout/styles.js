@@ -1,4 +1,4 @@
-import { makeStyles, RADIUS, space } from "../../../theme";
+import { makeStyles, space } from "../../../theme";
 
 const GAP = 6;
 
@@ -21,7 +21,7 @@ export const useStyles = makeStyles(({ colors }) => {
       gap: GAP,
       paddingRight: space.xs,
     },
-    methods: { flexWrap: "nowrap" },
+    methods: { flexWrap: "nowrap", minWidth: "55%" },
     received: {
       flex: 1,
       justifyContent: "center",
@@ -36,6 +36,6 @@ export const useStyles = makeStyles(({ colors }) => {
     tendered: { backgroundColor: colors.primary },
     key: { ...box, flex: 1, backgroundColor: colors.mutedSoft },
     undo: { flex: 2, minHeight: 52, paddingHorizontal: space.s },
-    complete: { flex: 3, borderRadius: RADIUS },
+    complete: { flex: 3 },
   };
 });

@@ -42,12 +42,14 @@ const Face = memo(function Face({ id }) {
   const price = useBooth(({ items }) => items.get(id)?.price);
   const imageId = useBooth(({ items }) => items.get(id)?.imageId);
   const adult = useBooth(({ items }) => items.has(id) && isAdult(items.get(id), items));
+  // Titles often differ only in a volume number at the end, so a long one is set smaller rather than cut.
+  const long = name.length > 14;
   return (
     <Touch instant testID="tile-plus" onPress={() => addToCart(id, 1)} style={styles.face}>
       <View style={styles.top}>
         <TileCover imageId={imageId} name={name} />
         <View style={styles.texts}>
-          <Text bold numberOfLines={2} style={styles.name}>
+          <Text bold numberOfLines={long ? 3 : 2} style={long ? styles.longName : styles.name}>
             {name}
           </Text>
           <View style={styles.priceLine}>

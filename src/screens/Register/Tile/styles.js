@@ -7,9 +7,10 @@ export const useStyles = makeStyles(({ colors }) => ({
   tile: { ...cardSurface(colors), margin: space.xs, borderWidth: 2 },
   chosen: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
   face: { flex: 1, borderRadius: 10, justifyContent: "space-between", paddingTop: space.s, paddingHorizontal: space.s },
-  top: { flexDirection: "row", gap: space.s },
+  top: { flex: 1, flexDirection: "row", gap: space.s },
   texts: { flex: 1 },
   name: { fontSize: 14, lineHeight: 18 },
+  longName: { fontSize: 12, lineHeight: 14 },
   priceLine: { flexDirection: "row", alignItems: "center", gap: space.xs },
   bottom: {
     flexDirection: "row",
