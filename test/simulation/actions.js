@@ -122,7 +122,7 @@ export const ALL = {
       if (location) world.model.reserve(receptionNoIn((await world.app().inject(location)).body), quantities);
     },
   ],
-  deliverLate: [4, ({ late, random }) => late.splice(Math.floor(random() * late.length), 1)[0]?.()],
+  deliverLate: [4, ({ late, pick }) => pick(late)?.()],
   restartPhone: [1.5, ({ pick, phones }) => pick(phones).restart()],
   restartServer: [0.2, ({ restartServer }) => restartServer()],
 };

@@ -32,7 +32,7 @@ function badNetwork(world) {
     replyLost: (deliver) => deliver().then(noSignal),
     delayed: (deliver) => world.late.push(deliver) && noSignal(),
     duplicated: (deliver) => world.late.push(deliver) && deliver(),
-    overtaken: (deliver) => deliver().finally(() => act(world, LOCAL)),
+    overtaken: (deliver) => deliver().finally(() => act(world, LOCAL).then(() => act(world, { void: LOCAL.void }))),
   };
   return (deliver) => {
     const fault = world.random() < 0.3 ? world.pick(Object.keys(faults)) : "clean";
