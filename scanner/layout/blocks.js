@@ -3,7 +3,7 @@ import { gapX, gapY, hull, inFlow, misalignment, sameRow } from "./boxes.js";
 import { colourGap, setAlike } from "./type.js";
 import { kindOf } from "./wording.js";
 
-const JOINABLE = ["title", "prose", "pairing"];
+const JOINABLE = ["title", "prose", "aside", "pairing"];
 const UNCLOSED = /[「『【《][^」』】》]*$/;
 const CLOSED = /[」』】》]$/;
 

@@ -45,7 +45,9 @@ function rowsOf(pair, pairs, blocks) {
   const sharing = slot.shared ? namesSharing(pair, pairs, blocks) : [];
   if (sharing.length > 0) return sharing.map((member) => row(slot, member.block, member.name, false));
   if (!block)
-    return slot.tags.filter(({ marked, free }) => marked && !free).map((tag) => row(tag, undefined, "", false));
+    return slot.tags
+      .filter(({ marked, free }) => marked && !free)
+      .map((tag) => row(tag, undefined, tag.variant ?? "", false));
 
   const sure = score > SURE.score && score - (rivals[0]?.score ?? -Infinity) > SURE.lead;
   const hasSiblings = slot.tags.length > 1 || pairs.some((other) => other !== pair && other.block === block);

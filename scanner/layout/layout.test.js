@@ -103,6 +103,13 @@ test("a price that cannot be read is left empty, and keeps its name from its nei
   assert.deepEqual(read(lines), ["星の本 null", "月の本 500"]);
 });
 
+test("a short name on its price's line is not taken for a label", () => {
+  assert.deepEqual(read([line("工場夜景 500円", 60, 200, 40), line("電子工作 800円", 60, 400, 40)]), [
+    "工場夜景 500",
+    "電子工作 800",
+  ]);
+});
+
 test("a notice with no items gives no rows", () => {
   assert.deepEqual(
     read([...HEADER, line("ただいま離席中です", 60, 300, 60), line("100円玉が不足しています", 60, 400, 40)]),

@@ -9,6 +9,7 @@ const KIND = {
   pairing: -1,
   bullet: -1.9,
   prose: -1.8,
+  aside: -2,
   badge: -3.2,
   spec: -4.5,
   notice: -4,
@@ -41,7 +42,7 @@ const EVIDENCE = {
 const LONG_TITLE = 22;
 
 // Many titles are sentences, or start with a star. Large type outweighs half of what their wording says.
-const OFTEN_TITLES = ["pairing", "bullet", "prose", "notice"];
+const OFTEN_TITLES = ["pairing", "bullet", "prose", "aside", "notice"];
 
 /** Whether `second` is the next thing after `first` in reading order: just below it, or along its line. */
 function leadsTo(first, second, reach) {
@@ -92,7 +93,7 @@ export function judgeNames(blocks, tags, page) {
   const usualWeight = median(worded.map(({ weight }) => weight));
   const inHeader = headerTest(blocks, tags, page);
   const ofKind = (...kinds) => blocks.filter(({ kind }) => kinds.includes(kind));
-  const [badges, details] = [ofKind("badge"), ofKind("spec", "prose", "bullet")];
+  const [badges, details] = [ofKind("badge"), ofKind("spec", "aside", "prose", "bullet")];
   const titles = ofKind("title").filter((block) => !inHeader(block));
   const named = worded.map((block) => ({ ...block, name: nameIn(block.text) }));
 

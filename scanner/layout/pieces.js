@@ -2,7 +2,7 @@
 import { distance, gapX, gapY, median, misalignment, sameRow } from "./boxes.js";
 import { findPrices, tidy } from "./prices.js";
 import { setAlike } from "./type.js";
-import { isPriceLabel, isVariant, kindOf, letterCount, withoutPriceLabel } from "./wording.js";
+import { isVariant, kindOf, letterCount, priceLabelLetters, withoutPriceLabel } from "./wording.js";
 
 const advance = (text) => [...text].reduce((sum, letter) => sum + (letter < "\u2000" ? 0.58 : 1), 0);
 
@@ -34,7 +34,7 @@ function cutLine(line) {
     const lead = withoutPriceLabel(line.text.slice(from, start).replace(from > 0 ? AFTERWORD : "", ""));
     if (isVariant(lead))
       Object.assign(tag, { variant: lead.replace(/^[※・]|[:\s]+$/g, ""), box: slice(line, from, end) });
-    else if (letterCount(lead) > 1 && !isPriceLabel(lead)) texts.push(textPiece(lead, from, start, { beside: tag }));
+    else if (letterCount(lead) > 1) texts.push(textPiece(lead, from, start, { beside: tag }));
     else tag.box = slice(line, from, end);
     tags.push(tag);
   });
@@ -56,7 +56,9 @@ function cutLine(line) {
 function attachLabel(tag, texts) {
   const label = texts.find(({ box, text, size, kind }) => {
     const gap = sameRow(box, tag.box) && box.left < tag.box.left ? gapX(box, tag.box) / tag.size : Infinity;
-    return isVariant(text) ? gap < 3 : gap < 1 && (kind === "label" || (isPriceLabel(text) && size < tag.size));
+    return isVariant(text)
+      ? gap < 3
+      : gap < 1 && (kind === "label" || priceLabelLetters(text) > (size < 0.8 * tag.size ? 0 : 1));
   });
   if (!label) return;
   label.kind = "label";

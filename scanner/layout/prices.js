@@ -8,7 +8,7 @@ const KANJI_LOOKALIKES = { ー: "一", "-": "一", ニ: "二", ハ: "八", O: "�
 const NUMBER = String.raw`\d{1,3}(?:[,.] ?\d{3}| 000| \d00(?= ?¥))+(?!\d)|\d+`;
 const AMOUNT = new RegExp(
   String.raw`(?<prefix>(?:[¥\\]|JPY) ?)?(?<digits>(?:\d万)?(?:${NUMBER})万?|[${KANJI_DIGITS}十百千万]+(?=円))` +
-    String.raw`(?<suffix> ?(?:[円圓엔]|日[元圆]|元|y?en\b|yens|JPY|[¥Y](?! ?[\da-z])))?(?:[.,]?[-ー−](?!\d))?`,
+    String.raw`(?<suffix> ?(?:[円圓엔]|えん|日[元圆]|元|y?en\b|yens|JPY|[¥Y](?! ?[\da-z])))?(?:[.,]?[-ー−](?!\d))?`,
   "gi",
 );
 const FREE =
@@ -19,6 +19,8 @@ const NOT_A_PRICE_AFTER =
   /^ ?(?:引|割|OFF|オフ|お[得ト]|おと|札|礼|机|杜|玉|王|硬貨|以[上下内]|未満|ごと|毎|分|相当|単位|まで|安|[→⇒]|のところ|할인|이상|优惠|纸币|bills?|notes?|coins?|de r[ée]duction)/i;
 const NOT_A_PRICE_BEFORE =
   /(?:通常(?:価格|合計)?|単品合計|総額|(?:通販|書店|委託)(?:価格|では?|は)?|送料|手数料|税抜|save|\+)[ :(]*$/i;
+// An amount that runs straight on into a sentence, as in 100円玉があると助かります with its 玉 misread.
+const MID_SENTENCE = /^\p{Script=Han}{0,2}\p{Script=Hiragana}\S{5}/u;
 const SENTENCE_END = /(?:ください|下さい|ます|ません|でした)[^\p{L}\p{N}]*$/u;
 const SHARED_BEFORE = /(?:各種?|すべて|全て|全品|どれでも|一律|均一|ALL|each|각|每\S)[ :]*$/i;
 const SHARED_AFTER = /^[ /(]*(?:均一|each|ea\b|chacun|l'unité)/i;
@@ -54,7 +56,7 @@ export const tidy = (text) =>
 function readAmount(text, { 0: whole, index, groups: { prefix, digits, suffix } }) {
   const before = text.slice(0, index);
   const after = text.slice(index + whole.length);
-  if (NOT_A_PRICE_AFTER.test(after) || NOT_A_PRICE_BEFORE.test(before)) return [];
+  if (NOT_A_PRICE_AFTER.test(after) || MID_SENTENCE.test(after) || NOT_A_PRICE_BEFORE.test(before)) return [];
 
   // "Vol.2 500円" with its space lost.
   const volume = !prefix && NUMBERED.test(before) && /^\d[1-9]\d\d/.test(digits) ? 1 : 0;
@@ -86,7 +88,7 @@ export function findPrices(text) {
   if (unread)
     return [{ price: null, marked: true, doubtful: true, shared: false, start: unread.index, end: text.length }];
   const [free] = text.matchAll(FREE);
-  if (!free || text.length - free[0].length > 16) return [];
+  if (!free || /購入|付き|プレゼント/.test(text) || text.length - free[0].length > 16) return [];
   return [
     {
       price: 0,

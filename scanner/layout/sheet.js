@@ -1,20 +1,36 @@
-import { centreX, centreY, heightOf, hull, median, widthOf } from "./boxes.js";
+import { centreX, centreY, clamp, heightOf, hull, median, widthOf } from "./boxes.js";
 
 const turn = ({ x, y }, angle) => ({
   x: x * Math.cos(angle) - y * Math.sin(angle),
   y: x * Math.sin(angle) + y * Math.cos(angle),
 });
 
-/** Coordinates in which a photographed sheet is upright, found from the slant of its lines. */
+/** How fast the slant of lines changes down the sheet, as it does in a photo taken from one side. */
+function fanOf(long, picture) {
+  const rates = long.flatMap((a) =>
+    long.filter((b) => b.y - a.y > picture.height / 5).map((b) => (b.angle - a.angle) / (b.y - a.y)),
+  );
+  const most = 0.3 / Math.max(picture.width, picture.height);
+  return rates.length < 8 ? 0 : clamp(median(rates), -most, most);
+}
+
+/** Coordinates in which a photographed sheet is upright and its rows level, found from the slant of its lines. */
 export function straighten(lines, picture) {
   const long = lines.filter(({ width, height }) => Math.max(width, height) > 3 * Math.min(width, height));
-  const angle = median(long.map((line) => line.angle)) ?? 0;
-  const toPicture = (point) => turn(point, angle);
+  const fan = fanOf(
+    long.filter(({ vertical }) => !vertical),
+    picture,
+  );
+  const angle = median(long.map((line) => line.angle - fan * (line.y - picture.height / 2))) ?? 0;
+  const middle = turn({ x: picture.width / 2, y: picture.height / 2 }, -angle);
+  const spread = (x) => Math.max(0.5, 1 + fan * (x - middle.x));
+  const toPicture = ({ x, y }) => turn({ x, y: middle.y + (y - middle.y) * spread(x) }, angle);
   return {
     toPicture,
 
     boxOf(line) {
-      const { x, y } = turn(line, -angle);
+      const { x, y: turnedY } = turn(line, -angle);
+      const y = middle.y + (turnedY - middle.y) / spread(x);
       return {
         left: x - line.width / 2,
         right: x + line.width / 2,

@@ -6,7 +6,7 @@ import { AppError } from "../../core/errors";
  * Re-encodes a picture upright as a JPEG data URI no longer than `side` on either edge.
  * Re-encoding drops its metadata, location included.
  */
-export async function shrinkPicture(uri, side, quality = 0.8) {
+async function shrinkPicture(uri, side, quality = 0.8) {
   const context = ImageManipulator.manipulate(uri);
   let image;
   try {

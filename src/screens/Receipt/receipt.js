@@ -5,7 +5,7 @@ import { formatInstant } from "../../services/dates";
 const REDUCED_RATE = 800;
 
 /** One `{label, amount}` for what each rate applies to, and one for its tax. */
-export const taxRows = (t, { taxes, taxMode }) =>
+const taxRows = (t, { taxes, taxMode }) =>
   taxes.flatMap(({ rate, amount, tax }) => [
     { label: t(`receipt.taxable.${taxMode}`, { rate: formatRate(rate) }), amount },
     { label: t(`receipt.tax.${taxMode}`, { rate: formatRate(rate) }), amount: tax },
