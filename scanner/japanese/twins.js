@@ -41,6 +41,7 @@ export const settleTwins = (text) =>
     .replace(KATAKANA_RUN, settleRun)
     .replace(/[ぁぃぅぇぉゃゅょァィゥェォャュョ]/g, settleSize)
     .replace(/[ー【】…―-](?=[〇O][〇O]|[一二三四五六七八九][〇O])/g, "一")
+    .replace(/(?<=[一二三四五六七八九])[〇O]+(?=円)/g, (zeros) => "〇".repeat(zeros.length))
     .replace(/(?<=[ァ-ヴ力])-(?=[ァ-ヴ])/g, "ー")
     .replace(/(?<=[ァ-ヴ])し(?=[ァ-ヴ])/g, "レ")
     .replace(/力(?=ー)/g, "カ")

@@ -1,10 +1,13 @@
 // scripts/build-scanner.js stores each asset in the page gzipped, as base64 text in small pieces. Unpacking a piece at
 // a time keeps whole copies of the models from piling up in memory.
 
-/** Runs in the page. One piece of an asset, with the number of `pieces` and the asset's unpacked `size`. */
+/** Runs in the page. Hands over one piece of an asset and lets go of it, since no asset is loaded twice. */
 export function packedAsset(name, index) {
   const { children, dataset } = document.getElementById(name);
-  return { text: children[index].textContent, pieces: children.length, size: Number(dataset.size) };
+  const piece = children[index].firstChild;
+  const text = piece.data;
+  piece.data = "";
+  return { text, isLast: index === children.length - 1, size: Number(dataset.size) };
 }
 
 function bytesOf(base64) {
@@ -16,12 +19,13 @@ function bytesOf(base64) {
 
 /** Runs in a worker. `pieceOf` calls `packedAsset` in the page. */
 export async function unpack(pieceOf, name) {
-  const { pieces, size } = await pieceOf(name, 0);
-  const bytes = new Uint8Array(size);
+  let bytes;
   let [sent, filled] = [0, 0];
   async function pull(controller) {
-    controller.enqueue(bytesOf((await pieceOf(name, sent++)).text));
-    if (sent === pieces) controller.close();
+    const { text, isLast, size } = await pieceOf(name, sent++);
+    bytes ??= new Uint8Array(size);
+    controller.enqueue(bytesOf(text));
+    if (isLast) controller.close();
   }
   function write(chunk) {
     bytes.set(chunk, filled);

@@ -3,6 +3,7 @@ import * as ort from "onnxruntime-web/wasm";
 import { findMenu } from "../layout/index.js";
 import { readLines } from "../read/index.js";
 import { loadPaddle } from "../read/paddle.js";
+import { release } from "../read/release.js";
 import { unpack } from "./assets.js";
 
 let paddle;
@@ -12,8 +13,7 @@ async function load(host) {
   ort.env.wasm.numThreads = 1;
   ort.env.wasm.wasmBinary = await asset("onnx-runtime");
   const loaded = await loadPaddle(ort, asset);
-  // The runtime has been compiled by now, and would otherwise keep its 15 MB of source.
-  ort.env.wasm.wasmBinary = undefined;
+  release(ort.env.wasm.wasmBinary);
   return loaded;
 }
 

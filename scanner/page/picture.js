@@ -35,5 +35,9 @@ export async function loadPicture(url) {
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = "high";
   context.drawImage(image, 0, 0, width, height);
-  return { original, pixels: { width, height, data: context.getImageData(0, 0, width, height).data } };
+  const { data } = context.getImageData(0, 0, width, height);
+  // The page is idle while the workers read, so nothing would collect these two copies of the picture.
+  context.canvas.width = 0;
+  image.removeAttribute("src");
+  return { original, pixels: { width, height, data } };
 }

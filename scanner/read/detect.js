@@ -26,7 +26,7 @@ export function overlap(a, b) {
 /** The frames in an upright region of the picture, shown to the detector with about this many pixels. */
 async function look(picture, paddle, region, pixels) {
   const scale = Math.min(2, Math.sqrt(pixels / area(region)));
-  const onGrid = (side) => Math.min(pixels / GRID, Math.max(GRID, side * scale));
+  const onGrid = (side) => Math.max(GRID, Math.min(pixels / GRID, side * scale));
   const [width, height] = [region.width, region.height].map((side) => Math.round(onGrid(side) / GRID) * GRID);
   const quads = await paddle.detect(cut(picture, region, width, height));
   const onPicture = ({ x, y }) => ({
@@ -44,7 +44,7 @@ function regionAround(frames, picture) {
     const margin = 0.04 * picture[side];
     const from = Math.max(0, Math.min(...frames.map((frame) => frame[centre] - frame[side] / 2)) - margin);
     const to = Math.min(picture[side], Math.max(...frames.map((frame) => frame[centre] + frame[side] / 2)) + margin);
-    return [(from + to) / 2, to - from];
+    return [(from + to) / 2, Math.max(1, to - from)];
   });
   return { x, y, width, height, angle: 0 };
 }

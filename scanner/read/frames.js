@@ -31,7 +31,9 @@ export function cut(picture, frame, width, height) {
   const source = picture.data;
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
-      let [red, green, blue] = [0, 0, 0];
+      let red = 0;
+      let green = 0;
+      let blue = 0;
       for (let sample = 0; sample < samples * samples; sample++) {
         const along = ((column + ((sample % samples) + 0.5) / samples) / width - 0.5) * frame.width;
         const down = ((row + (Math.floor(sample / samples) + 0.5) / samples) / height - 0.5) * frame.height;

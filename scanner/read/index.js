@@ -2,14 +2,10 @@
 import { withAmountReread } from "./amounts.js";
 import { findFrames, overlap } from "./detect.js";
 import { withEnds } from "./ends.js";
-import { greyStrip, horizontalStrip, starkStrip, verticalStrip } from "./strips.js";
-import { confidenceOf, evidence, spacedText, textOf } from "./words.js";
+import { looksKorean, SECOND_READERS, withSecondReading } from "./secondReader.js";
+import { horizontalStrip, starkStrip, verticalStrip } from "./strips.js";
+import { confidenceOf, evidence, spacedText } from "./words.js";
 
-/** PP-OCR has no Hangul and few accents, so Tesseract gives a second reading. */
-const SECOND_READERS = {
-  ko: { language: "kor", needed: /\p{Script=Hangul}/u },
-  fr: { language: "fra", needed: /[À-ÿœ«»’']/ },
-};
 const VERTICAL_RATIO = 1.45;
 const SURE = 0.85;
 const CLEARLY_BETTER = 0.3;
@@ -17,29 +13,9 @@ const CLEARLY_BETTER = 0.3;
 const LONG_LINE = 9;
 const TITLE_HEIGHT = 0.022;
 const SQUEEZE = { usual: 0.95, long: 0.82, second: 1.1 };
-const PROGRESS = { started: 0.1, found: 0.3 };
-
-/** Tesseract's words, but with PP-OCR's amount, since PP-OCR reads digits better. */
-function secondOpinion(first, second, { needed }) {
-  if (!needed.test(textOf(second)) || confidenceOf(second) < 0.6) return first;
-  const amountIn = (letters) => /¥?\d[\d,. ]*00/.exec(textOf(letters).replace("￥", "¥"));
-  const [amount, rival] = [amountIn(first), amountIn(second)];
-  if (!amount) return /^[AB]\d/.test(textOf(first)) ? [...first.slice(0, 2), ...second.slice(2)] : second;
-  if (!rival) return first;
-  const better = first.slice(amount.index, amount.index + amount[0].length);
-  return [...second.slice(0, rival.index), ...better, ...second.slice(rival.index + rival[0].length)];
-}
+const PROGRESS = { started: 0.1, found: 0.3, read: 0.9 };
 
 const better = (a, b) => (evidence(b.letters) > evidence(a.letters) + CLEARLY_BETTER ? b : a);
-
-async function readStrip({ strip, ink }, lang, { paddle, tesseract }) {
-  const second = SECOND_READERS[lang];
-  const [others, letters] = await Promise.all([
-    second && tesseract.read(greyStrip(ink), second.language),
-    paddle.read(strip, lang === "ja"),
-  ]);
-  return second ? secondOpinion(letters, others, second) : letters;
-}
 
 async function readRow(picture, frame, read) {
   const attempt = async (strip) => ({ ...frame, size: strip.size, vertical: false, letters: await read(strip) });
@@ -60,13 +36,11 @@ async function readColumn(picture, frame, read) {
   return better(column, await attempt(horizontalStrip(picture, turned)));
 }
 
-async function readFrame(picture, found, lang, engines) {
-  const read = (strip) => readStrip(strip, lang, engines);
+async function readFrame(picture, found, read) {
   const vertical = found.height >= VERTICAL_RATIO * found.width;
   const frame = withEnds(picture, found, vertical);
   if (vertical) return readColumn(picture, frame, read);
-  const line = await readRow(picture, frame, read);
-  return lang in SECOND_READERS ? line : withAmountReread(picture, line, read);
+  return withAmountReread(picture, await readRow(picture, frame, read), read);
 }
 
 /** A far line takes the place of the close lines under it when it reads better than they do together. */
@@ -85,19 +59,29 @@ function finished({ letters, size, ...line }) {
 }
 
 /** Finds and reads every line of text in a picture. `onProgress` hears values from 0 to 1. */
-export async function readLines(picture, lang, engines, onProgress) {
-  onProgress(PROGRESS.started);
-  const { close, far } = await findFrames(picture, engines.paddle);
-  const frames = [...close, ...far];
-  const lines = [];
-  for (const frame of frames) {
-    onProgress(PROGRESS.found + ((1 - PROGRESS.found) * lines.length) / frames.length);
-    lines.push(await readFrame(picture, frame, lang, engines));
+export async function readLines(picture, lang, { paddle, tesseract }, onProgress) {
+  async function eachWithProgress(items, from, to, work) {
+    const results = [];
+    for (const item of items) {
+      onProgress(from + ((to - from) * results.length) / items.length);
+      results.push(await work(item));
+    }
+    return results;
   }
+
+  onProgress(PROGRESS.started);
+  const { close, far } = await findFrames(picture, paddle);
+  const read = ({ strip }) => paddle.read(strip, lang === "ja");
+  const all = await eachWithProgress([...close, ...far], PROGRESS.found, PROGRESS.read, (frame) =>
+    readFrame(picture, frame, read),
+  );
+  let lines = all.slice(close.length).reduce(withFarLine, all.slice(0, close.length));
+
+  const reader = SECOND_READERS[lang] ?? ((await looksKorean(picture, lines, tesseract)) && SECOND_READERS.ko);
+  if (reader)
+    lines = await eachWithProgress(lines, PROGRESS.read, 1, (line) =>
+      withSecondReading(picture, line, reader, tesseract),
+    );
   onProgress(1);
-  return lines
-    .slice(close.length)
-    .reduce(withFarLine, lines.slice(0, close.length))
-    .map(finished)
-    .filter(({ text }) => text);
+  return lines.map(finished).filter(({ text }) => text);
 }

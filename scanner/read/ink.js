@@ -4,7 +4,7 @@ const INK_SHARE = 0.1;
 const CHANNELS = [0, 1, 2];
 
 const middle = (values) => values.sort((a, b) => a - b)[values.length >> 1];
-const distanceAt = (data, pixel, [red, green, blue]) =>
+const distanceAt = (data, pixel, red, green, blue) =>
   Math.sqrt((data[pixel * 4] - red) ** 2 + (data[pixel * 4 + 1] - green) ** 2 + (data[pixel * 4 + 2] - blue) ** 2);
 const colourOf = (data, pixels) => CHANNELS.map((channel) => middle(pixels.map((pixel) => data[pixel * 4 + channel])));
 
@@ -20,13 +20,14 @@ function rimOf(width, height) {
 export function separateInk({ width, height, data }) {
   const rim = rimOf(width, height);
   const ground = colourOf(data, rim);
-  const distances = Float32Array.from({ length: width * height }, (_, pixel) => distanceAt(data, pixel, ground));
+  const [red, green, blue] = ground;
+  const distances = new Float32Array(width * height).map((_, pixel) => distanceAt(data, pixel, red, green, blue));
   const contrast = Math.max(1, distances.slice().sort()[Math.floor(distances.length * (1 - INK_SHARE / 2))]);
   return {
     width,
     height,
     ground,
-    mask: Uint8ClampedArray.from(distances, (distance) => (255 * distance) / contrast),
+    mask: new Uint8ClampedArray(distances.map((distance) => (255 * distance) / contrast)),
   };
 }
 

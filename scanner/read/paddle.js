@@ -3,6 +3,7 @@ import { DetectionService, Image } from "paddleocr";
 import { FEATURES, withFeatures } from "../japanese/features.js";
 import { japaneseMerger } from "../japanese/merge.js";
 import { decodeLetters, stepsOf } from "./decode.js";
+import { release } from "./release.js";
 
 const DETECTION = { channelOrder: "bgr", boxScoreThreshold: 0.5, unclipRatio: 1.8 };
 
@@ -17,7 +18,11 @@ export function toTensor(ort, { width, height, data }) {
 
 /** `asset(name)` gives the bytes of a model. */
 export async function loadPaddle(ort, asset) {
-  const open = (model) => ort.InferenceSession.create(model, { enableMemPattern: false, intraOpNumThreads: 1 });
+  async function open(model) {
+    const session = await ort.InferenceSession.create(model, { enableMemPattern: false, intraOpNumThreads: 1 });
+    release(model);
+    return session;
+  }
   const detector = new DetectionService(ort, await open(await asset("detector")), DETECTION);
 
   async function loadReader() {
@@ -49,13 +54,16 @@ export async function loadPaddle(ort, asset) {
     /** The letters of a strip. Each one's `at` is its place along the strip, from 0 to 1. */
     async read(strip, japanese) {
       const { alphabet, merge, recogniser, japaneseLayer } = await (reader ??= loadReader());
-      const outputs = await recogniser.run({ x: toTensor(ort, strip) });
+      const x = toTensor(ort, strip);
+      const outputs = await recogniser.run({ x });
       const steps = stepsOf(outputs[recogniser.outputNames[0]]);
       let letters = decodeLetters(steps, alphabet);
       if (japanese) {
         const { chances } = await japaneseLayer.run({ features: outputs[FEATURES] });
         letters = merge(letters, steps, stepsOf(chances));
+        release(chances.data);
       }
+      release(x.data, ...Object.values(outputs).map(({ data }) => data));
       return letters.map(({ text, confidence, step }) => ({ text, confidence, at: (step + 0.5) / steps.length }));
     },
   };
