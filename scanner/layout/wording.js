@@ -2,8 +2,9 @@
 
 const anyOf = (words) => words.trim().split(/\s+/).join("|");
 
+// A badge is small and often misread, so any letter will do before 刊.
 const BADGE_WORDS = anyOf(`
-  準新刊 新刊 既刊 新作 既作 新譜 旧譜 旧作 再販 再版 重版 委託 新商品 会場限定 数量限定 限定 残部?僅少? 残りわずか 在庫僅少 完売(?:しました)? おすすめ オススメ 人気 初出し?
+  準新刊 (?![月週日季創増])\\p{L}刊 新作 既作 新譜 旧譜 旧作 再販 再版 重版 委託 新商品 会場限定 数量限定 限定 残部?僅少? 残りわずか 在庫僅少 完売(?:しました)? おすすめ オススメ 人気 初出し?
   new(?:.?release)? sold.?out 신간 구간 신작 nouveaut[ée]+s? nouveau R-?18G? 18禁 成人向け? 全年齢(?:向け)?`);
 const OCCASION = String.raw`C1\d\d|[夏冬]コミ|20\d\d年?|今回の?`;
 const BADGE = new RegExp(
