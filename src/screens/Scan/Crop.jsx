@@ -11,10 +11,10 @@ export function Crop({ picture, box, label, style, ...props }) {
   const [frame, onLayout] = useSize();
   return (
     <Touch {...props} aria-label={label} style={[styles.crop, style]}>
-      <View onLayout={onLayout} style={StyleSheet.absoluteFill}>
+      <View aria-hidden onLayout={onLayout} style={StyleSheet.absoluteFill}>
         {frame && (
           <View style={[styles.placed, placeCrop(picture, box, frame)]}>
-            <Image source={picture.source} alt="" contentFit="fill" style={styles.fill} />
+            <Image source={picture.source} accessibilityLabel="" contentFit="fill" style={styles.fill} />
             <View style={[styles.outline, boxStyle(box)]} />
           </View>
         )}

@@ -33,9 +33,10 @@ export function PickButtons({ scan, disabled, ...look }) {
 function Reading({ scan }) {
   const { t } = useTranslation();
   const [progress, setProgress] = useState();
+  const percent = progress === undefined ? "" : ` ${Math.floor(progress * 100)}%`;
   return (
     <>
-      <Progress testID="scan-progress" label={t(`scan.reading.${scan.reading}`)} value={progress} />
+      <Progress testID="scan-progress" label={t(`scan.reading.${scan.reading}`) + percent} value={progress} />
       <Button soft large testID="scan-cancel" label={t("common.cancel")} onPress={scan.cancel} />
       {scan.reading === "device" && (
         <TextScanner

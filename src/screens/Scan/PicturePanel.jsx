@@ -65,7 +65,12 @@ export function PicturePanel({ picture, lines, review, children }) {
   return (
     <>
       <ZoomView picture={picture} focus={focus} caption={hint}>
-        <Image source={picture.source} alt={t("scan.pictureAlt")} contentFit="fill" style={styles.fill} />
+        <Image
+          source={picture.source}
+          accessibilityLabel={t("scan.pictureAlt")}
+          contentFit="fill"
+          style={styles.fill}
+        />
         {focus && <View style={[styles.outline, boxStyle(focus)]} />}
         {[...lines].sort(largestFirst).map((line, index) => (
           <Touch

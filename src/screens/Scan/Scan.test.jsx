@@ -15,7 +15,10 @@ jest.mock("expo-image-picker", () => ({
 }));
 jest.mock("expo-image-manipulator", () => {
   const rendered = { saveAsync: async () => ({ width: 2000, height: 1500, base64: "AA" }) };
-  return { SaveFormat: { JPEG: "jpeg" }, ImageManipulator: { manipulate: () => ({ renderAsync: async () => rendered }) } };
+  return {
+    SaveFormat: { JPEG: "jpeg" },
+    ImageManipulator: { manipulate: () => ({ renderAsync: async () => rendered }) },
+  };
 });
 
 const PHOTO = { uri: "file:///photo.heic", width: 8000, height: 6000, fileSize: 9_000_000 };
@@ -55,5 +58,11 @@ test("a seller is refused the photos and the camera, allows them, and saves a sc
   await press("scan-line");
   await press("scan-save");
   const saved = () => [...useBooth.getState().items.values()].map(({ name, price }) => [name, price]);
-  await waitFor(() => expect(saved()).toEqual([["新刊", 500], ["既刊", 300], ["ペーパー 無配", 0]]));
+  await waitFor(() =>
+    expect(saved()).toEqual([
+      ["新刊", 500],
+      ["既刊", 300],
+      ["ペーパー 無配", 0],
+    ]),
+  );
 });

@@ -25,7 +25,7 @@ export function Start({ scan }) {
           <Image
             testID="scan-preview"
             source={scan.picture.source}
-            alt={t("scan.pictureAlt")}
+            accessibilityLabel={t("scan.pictureAlt")}
             contentFit="contain"
             style={styles.preview}
           />

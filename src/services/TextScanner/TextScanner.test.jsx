@@ -45,7 +45,11 @@ test("it opens the bundled file, sends the picture once the page is ready, and p
 
 test("it lets the WebView load nothing but the page", () => {
   mount();
-  const urls = ["file:///private/var/app/scanner.html", "file:///var/app/other.db", "https://example.test/scanner.html"];
+  const urls = [
+    "file:///private/var/app/scanner.html",
+    "file:///var/app/other.db",
+    "https://example.test/scanner.html",
+  ];
   expect(urls.map((url) => webView().onShouldStartLoadWithRequest({ url }))).toEqual([true, false, false]);
 });
 
