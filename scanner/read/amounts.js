@@ -5,8 +5,8 @@ import { horizontalStrip, tightened } from "./strips.js";
 import { evidence, textOf } from "./words.js";
 
 const AMOUNT = /[¥￥][\d,，.]*\d[\dO]*|\d[\d,.O]*(?:円|yen)/;
-/** A long line of words with an amount in it is a notice. */
-const LONGEST_LEAD = 8;
+/** More letters than this before an amount are no label, and more after it make it part of a notice. */
+const [LONGEST_LEAD, LONGEST_TAIL] = [8, 7];
 
 const digitCount = (text) => text.replace(/\D/g, "").length;
 
@@ -46,7 +46,7 @@ export async function withAmountReread(picture, line, read) {
   const to = letters[end - 1].at + 0.7 * letterWidth;
   const standsAlone =
     from < letterWidth && end >= letters.length - 1 && /\d0/.test(amount[0]) && !/[¥￥]\D/.test(amount[0]);
-  if (standsAlone) return line;
+  if (standsAlone || letters.length - end > LONGEST_TAIL) return line;
 
   const context = { picture, line, read };
   const lead = from > 0 ? await rereadLead(letters.slice(0, start), from, context) : letters.slice(0, start);

@@ -62,9 +62,18 @@ export async function findFrames(picture, paddle) {
       (other) =>
         overlap(frame, other) > 0.6 * Math.max(area(frame), area(other)) && length(other) > 0.88 * length(frame),
     );
+  const isParagraph = (frame) =>
+    close.some(
+      (other) =>
+        overlap(frame, other) > 0.5 * area(other) &&
+        thickness(other) < 0.6 * thickness(frame) &&
+        length(other) > 0.6 * length(frame),
+    );
   const far = await look(picture, paddle, whole, PIXELS.far);
   return {
     close: close.sort((a, b) => thickness(b) - thickness(a)).slice(0, MOST_LINES),
-    far: far.filter((frame) => thickness(frame) > LARGE_TYPE * length(picture) && !isFound(frame)),
+    far: far.filter(
+      (frame) => thickness(frame) > LARGE_TYPE * length(picture) && !isFound(frame) && !isParagraph(frame),
+    ),
   };
 }

@@ -1,5 +1,7 @@
 // A frame is a rectangle turned by `angle` radians about its centre `x`, `y`.
 
+const WIDEST_AVERAGE = 6;
+
 const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
 /** The frame around four corners, clockwise from the top left. */
@@ -22,39 +24,53 @@ export function partOf({ x, y, width, height, angle, vertical }, from, to) {
     : { x: x + shift * width * cos, y: y + shift * width * sin, width: width * (to - from), height, angle };
 }
 
+function blend(source, stride, x, y, data, target) {
+  const column = x | 0;
+  const row = y | 0;
+  const top = row * stride + column * 4;
+  for (let channel = 0; channel < 3; channel++) {
+    const at = top + channel;
+    const upper = source[at] + (source[at + 4] - source[at]) * (x - column);
+    const lower = source[at + stride] + (source[at + stride + 4] - source[at + stride]) * (x - column);
+    data[target + channel] = upper + (lower - upper) * (y - row);
+  }
+}
+
+function average({ data: source, width, height }, span, x, y, data, target) {
+  const left = Math.max(0, Math.round(x - (span - 1) / 2));
+  const top = Math.max(0, Math.round(y - (span - 1) / 2));
+  const right = Math.min(width, left + span);
+  const bottom = Math.min(height, top + span);
+  let red = 0;
+  let green = 0;
+  let blue = 0;
+  for (let row = top; row < bottom; row++) {
+    for (let at = (row * width + left) * 4; at < (row * width + right) * 4; at += 4) {
+      red += source[at];
+      green += source[at + 1];
+      blue += source[at + 2];
+    }
+  }
+  const count = (right - left) * (bottom - top);
+  data[target] = red / count;
+  data[target + 1] = green / count;
+  data[target + 2] = blue / count;
+}
+
 /** The RGBA pixels under a frame, straightened and scaled to `width` by `height`. */
 export function cut(picture, frame, width, height) {
   const data = new Uint8ClampedArray(width * height * 4);
   const [cos, sin] = [Math.cos(frame.angle), Math.sin(frame.angle)];
-  // Shrinking averages several samples a pixel, or thin strokes would fall between them.
-  const samples = Math.min(4, Math.max(1, Math.round(frame.height / height + 0.2)));
-  const source = picture.data;
+  // Shrinking averages a square of pixels, or thin strokes would fall between the samples.
+  const span = Math.min(WIDEST_AVERAGE, Math.round(frame.height / height));
   for (let row = 0; row < height; row++) {
+    const down = ((row + 0.5) / height - 0.5) * frame.height;
     for (let column = 0; column < width; column++) {
-      let red = 0;
-      let green = 0;
-      let blue = 0;
-      for (let sample = 0; sample < samples * samples; sample++) {
-        const along = ((column + ((sample % samples) + 0.5) / samples) / width - 0.5) * frame.width;
-        const down = ((row + (Math.floor(sample / samples) + 0.5) / samples) / height - 0.5) * frame.height;
-        const x = Math.max(0, Math.min(picture.width - 1.001, frame.x + along * cos - down * sin - 0.5));
-        const y = Math.max(0, Math.min(picture.height - 1.001, frame.y + along * sin + down * cos - 0.5));
-        const right = x % 1;
-        const lower = y % 1;
-        const top = ((y - lower) * picture.width + x - right) * 4;
-        const bottom = top + picture.width * 4;
-        const a = (1 - right) * (1 - lower);
-        const b = right * (1 - lower);
-        const c = (1 - right) * lower;
-        const d = right * lower;
-        red += source[top] * a + source[top + 4] * b + source[bottom] * c + source[bottom + 4] * d;
-        green += source[top + 1] * a + source[top + 5] * b + source[bottom + 1] * c + source[bottom + 5] * d;
-        blue += source[top + 2] * a + source[top + 6] * b + source[bottom + 2] * c + source[bottom + 6] * d;
-      }
-      const target = (row * width + column) * 4;
-      data[target] = red / samples ** 2;
-      data[target + 1] = green / samples ** 2;
-      data[target + 2] = blue / samples ** 2;
+      const along = ((column + 0.5) / width - 0.5) * frame.width;
+      const x = Math.max(0, Math.min(picture.width - 1.001, frame.x + along * cos - down * sin - 0.5));
+      const y = Math.max(0, Math.min(picture.height - 1.001, frame.y + along * sin + down * cos - 0.5));
+      if (span > 1) average(picture, span, x, y, data, (row * width + column) * 4);
+      else blend(picture.data, picture.width * 4, x, y, data, (row * width + column) * 4);
     }
   }
   return { width, height, data };

@@ -7,12 +7,12 @@ import { horizontalStrip, starkStrip, verticalStrip } from "./strips.js";
 import { confidenceOf, evidence, spacedText } from "./words.js";
 
 const VERTICAL_RATIO = 1.45;
-const SURE = 0.85;
+const SURE = 0.8;
 const CLEARLY_BETTER = 0.3;
 /** Lines longer than this many heights are mostly blurbs and notices, and are narrowed to read faster. */
 const LONG_LINE = 9;
 const TITLE_HEIGHT = 0.022;
-const SQUEEZE = { usual: 0.95, long: 0.82, second: 1.1 };
+const SQUEEZE = { usual: 0.9, long: 0.75, second: 1.1 };
 const PROGRESS = { started: 0.1, found: 0.3, read: 0.9 };
 
 const better = (a, b) => (evidence(b.letters) > evidence(a.letters) + CLEARLY_BETTER ? b : a);

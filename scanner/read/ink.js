@@ -1,6 +1,8 @@
 // Tells a line's ink from its ground, whatever their colours.
 
-const INK_SHARE = 0.1;
+/** The share of a strip, furthest in colour from its ground, that is surely ink. */
+const INK_SHARE = 0.05;
+const SAMPLE_STEP = 7;
 const CHANNELS = [0, 1, 2];
 
 const middle = (values) => values.sort((a, b) => a - b)[values.length >> 1];
@@ -11,7 +13,7 @@ const colourOf = (data, pixels) => CHANNELS.map((channel) => middle(pixels.map((
 function rimOf(width, height) {
   const inset = Math.floor(Math.min(width, height) / 16);
   const pixels = [];
-  for (let x = inset; x < width - inset; x += 2) pixels.push(inset * width + x, (height - 1 - inset) * width + x);
+  for (let x = inset; x < width - inset; x += 4) pixels.push(inset * width + x, (height - 1 - inset) * width + x);
   for (let y = inset; y < height - inset; y += 2) pixels.push(y * width + inset, y * width + width - 1 - inset);
   return pixels;
 }
@@ -22,7 +24,8 @@ export function separateInk({ width, height, data }) {
   const ground = colourOf(data, rim);
   const [red, green, blue] = ground;
   const distances = new Float32Array(width * height).map((_, pixel) => distanceAt(data, pixel, red, green, blue));
-  const contrast = Math.max(1, distances.slice().sort()[Math.floor(distances.length * (1 - INK_SHARE / 2))]);
+  const sample = distances.filter((_, pixel) => pixel % SAMPLE_STEP === 0).sort();
+  const contrast = Math.max(1, sample[Math.floor(sample.length * (1 - INK_SHARE))]);
   return {
     width,
     height,
