@@ -1,12 +1,8 @@
 import rateLimit from "@fastify/rate-limit";
 import fastifyPlugin from "fastify-plugin";
-import { z } from "zod";
 import { ApiError } from "./errors.js";
 
 const TRACKED_CLIENTS = 50_000;
-
-/** A list whose length is checked first. `z.array(entry).max()` would go through a million bad entries before that. */
-export const listOf = (entry, max) => z.array(z.unknown()).max(max).pipe(z.array(entry));
 
 /** A route's `config.rateLimit` for one device, on a route that authenticates in `onRequest`. */
 export const perDevice = (max, timeWindow = "1 minute") => ({

@@ -29,3 +29,22 @@ export const inFlow = (box, vertical) =>
 
 export const median = (values) => [...values].sort((a, b) => a - b)[values.length >> 1];
 export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
+
+/** Splits things at every gap along one axis that no `extent` crosses. */
+function splitAtGaps(things, from, to) {
+  const groups = [];
+  let reach = -Infinity;
+  for (const thing of [...things].sort((a, b) => a.extent[from] - b.extent[from])) {
+    if (thing.extent[from] >= reach) groups.push([]);
+    groups.at(-1).push(thing);
+    reach = Math.max(reach, thing.extent[to]);
+  }
+  return groups;
+}
+
+/** Things with an `extent` box, band by band from the top, and within a band from the left. */
+export function inReadingOrder(things) {
+  const bands = splitAtGaps(things, "top", "bottom");
+  const groups = bands.length > 1 ? bands : splitAtGaps(things, "left", "right");
+  return groups.length > 1 ? groups.flatMap(inReadingOrder) : bands.flat();
+}

@@ -1,7 +1,7 @@
 // Turns recognised lines into menu rows. docs/scanning.md describes the steps.
 import { LIMITS } from "../../core/limits.js";
 import { joinBlocks } from "./blocks.js";
-import { gapX, hull, sameRow } from "./boxes.js";
+import { hull, inReadingOrder } from "./boxes.js";
 import { findCards } from "./cards.js";
 import { judgeNames } from "./names.js";
 import { pairUp } from "./pairing.js";
@@ -27,6 +27,7 @@ function rowsOf(pair, pairs, blocks) {
     name: clip(name),
     price: tag.price,
     box: (named ?? tag).box,
+    extent: hull([tag.box, (named ?? tag).box]),
     doubts: {
       name: !sure || named.lines.some(({ confidence }) => confidence < SURE.confidence),
       price: tag.doubtful || tag.confidence < SURE.confidence,
@@ -69,11 +70,11 @@ function findRows(lines, picture, sheet) {
 
   // A photo of a table shows price tags that repeat the sheet.
   const rows = pairs.flatMap((pair) => rowsOf(pair, pairs, blocks));
-  return rows
-    .filter((row, index) => rows.findIndex(({ name, price }) => name === row.name && price === row.price) === index)
-    .sort((a, b) =>
-      sameRow(a.box, b.box) && gapX(a.box, b.box) > 0 ? a.box.left - b.box.left : a.box.top - b.box.top,
-    );
+  return inReadingOrder(
+    rows.filter(
+      (row, index) => rows.findIndex(({ name, price }) => name === row.name && price === row.price) === index,
+    ),
+  );
 }
 
 /**
@@ -92,7 +93,7 @@ export function findMenu(recognised, picture) {
     box: sheet.boxOf(line),
   }));
   return {
-    rows: findRows(lines, picture, sheet).map((row) => ({ ...row, box: sheet.cropOf(row.box) })),
+    rows: findRows(lines, picture, sheet).map(({ extent, ...row }) => ({ ...row, box: sheet.cropOf(row.box) })),
     lines: lines.map(({ text, box }) => ({
       text,
       price: findPrices(tidy(text))[0]?.price ?? null,

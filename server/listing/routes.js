@@ -1,8 +1,9 @@
 import { z } from "zod";
+import { listOf } from "../../core/lists.js";
 import { listingDetails, MAX_LISTING_IMAGES } from "../../core/listing.js";
 import { ApiError } from "../errors.js";
 import { base64Image, cleanImage } from "../images.js";
-import { listOf, perDevice } from "../limits.js";
+import { perDevice } from "../limits.js";
 import { readPurchasedDays } from "../wallet/ledger.js";
 import { countRegistrants, deleteListing, isListed, listingIdOf, replaceListing } from "./queries.js";
 

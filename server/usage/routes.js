@@ -1,7 +1,7 @@
 import { z } from "zod";
+import { listOf } from "../../core/lists.js";
 import { MAX_USAGE_ROWS } from "../../core/usage.js";
 import { forgetHourly } from "../housekeeping.js";
-import { listOf } from "../limits.js";
 import { addUsage, forgetOldBatches } from "./queries.js";
 
 // A name is `launch` or a screen's. It is letters only, so it can carry no figure.

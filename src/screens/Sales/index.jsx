@@ -6,6 +6,7 @@ import { Choice } from "../../components/molecules/Choice";
 import { EmptyState } from "../../components/molecules/EmptyState";
 import { QueryView } from "../../components/molecules/QueryView";
 import { Screen } from "../../components/molecules/Screen";
+import { useReservationRefresh } from "../../state/useReservationRefresh";
 import { ExportButton } from "./ExportButton";
 import { SaleRow } from "./SaleRow";
 import { useStyles } from "./styles";
@@ -45,6 +46,7 @@ export function SalesScreen({ navigation }) {
   const { id: circleId, own } = shown.circle;
   const overview = useOverview(circleId);
   const sales = useSalesList(circleId);
+  useReservationRefresh();
 
   const list = ({ unsent, ...totals }) => (
     <FlashList

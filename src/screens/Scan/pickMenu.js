@@ -6,7 +6,7 @@ import {
 } from "expo-image-picker";
 import { AppError } from "../../../core/errors";
 import { SCAN_ERRORS, SCAN_LIMITS } from "../../../core/menuProtocol";
-import { shrinkMenu } from "./shrinkMenu";
+import { shrinkPicture } from "../../services/shrinkPicture";
 
 /** Both the recogniser and the cloud model read at this size. */
 const LONGEST_SIDE = 2000;
@@ -37,5 +37,5 @@ export async function pickMenu(from) {
       megapixels: SCAN_LIMITS.pixels / 1e6,
     });
   }
-  return shrinkMenu(picked, LONGEST_SIDE, JPEG_QUALITY).catch(failAs(SCAN_ERRORS.unreadable));
+  return shrinkPicture(picked, LONGEST_SIDE, JPEG_QUALITY).catch(failAs(SCAN_ERRORS.unreadable));
 }

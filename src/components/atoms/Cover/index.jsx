@@ -10,7 +10,7 @@ export const Cover = memo(function Cover({ uri, name, width = 40 }) {
   return (
     <View aria-hidden style={[styles.frame, { width, height: Math.round(width * 1.35) }]}>
       {uri ? (
-        <Image source={uri} alt="" contentFit="cover" cachePolicy="memory" style={styles.image} />
+        <Image source={uri} accessibilityLabel="" contentFit="cover" cachePolicy="memory" style={styles.image} />
       ) : (
         <Text bold size="title" tone="primary">
           {[...name][0]}

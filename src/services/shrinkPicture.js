@@ -5,7 +5,7 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
  * Gives a picture upright and no longer than `side`: `source` to draw, and `data`, a JPEG data URI with no metadata.
  * expo-image scales as it decodes, where the manipulator alone would first hold 190 MB for a 48-megapixel photo.
  */
-export async function shrinkMenu({ uri }, side, quality) {
+export async function shrinkPicture({ uri }, side, quality) {
   const decoded = await Image.loadAsync(uri, { maxWidth: side, maxHeight: side });
   const source = await ImageManipulator.manipulate(decoded).renderAsync();
   const { width, height, base64 } = await source.saveAsync({

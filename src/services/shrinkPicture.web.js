@@ -1,5 +1,5 @@
 /** The manipulator resamples in JavaScript on the page's thread, which a large photo freezes. The browser's decoder does not. */
-export async function shrinkMenu(picked, side, quality) {
+export async function shrinkPicture(picked, side, quality) {
   URL.revokeObjectURL(picked.uri);
   const scale = Math.min(1, side / Math.max(picked.width, picked.height));
   const [width, height] = [picked.width, picked.height].map((length) => Math.ceil(length * scale));
