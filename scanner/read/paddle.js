@@ -1,6 +1,6 @@
 // PP-OCRv4: the detector finds lines, and the recogniser reads them, with our own layer on top for Japanese.
 import { DetectionService, Image } from "paddleocr";
-import { FEATURES, withFeatures } from "../japanese/features.js";
+import { FEATURES } from "../japanese/features.js";
 import { japaneseMerger } from "../japanese/merge.js";
 import { decodeLetters, stepsOf } from "./decode.js";
 import { release } from "./release.js";
@@ -37,7 +37,7 @@ export async function loadPaddle(ort, asset) {
     return {
       alphabet,
       merge: japaneseMerger(alphabet),
-      recogniser: await open(withFeatures(await asset("recogniser"))),
+      recogniser: await open(await asset("recogniser")),
       japaneseLayer: await open(await asset("japanese-layer")),
     };
   }

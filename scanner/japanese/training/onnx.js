@@ -1,8 +1,8 @@
 // The two ONNX graphs that training needs: a matrix product to compute with, and the finished layer.
-import proto from "onnx-proto";
 import ort from "onnxruntime-node";
+import { onnx } from "../../models/graph.js";
 
-const { ModelProto, TensorProto, AttributeProto } = proto.onnx;
+const { ModelProto, TensorProto, AttributeProto } = onnx;
 const { FLOAT, INT8 } = TensorProto.DataType;
 const { INT, INTS } = AttributeProto.AttributeType;
 
