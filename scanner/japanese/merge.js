@@ -119,6 +119,8 @@ export function japaneseMerger(alphabet) {
         ),
     );
     const covers = (centre, letter) => {
+      // PP-OCR reports a long vowel as a hyphen, anywhere along its length.
+      if (letter.text === "-" && ALPHABET[centre.output] === "ー") return Math.abs(centre.step - letter.step) <= REACH;
       const narrow = !isWide(letter) && (letter.text === " " || layerSteps[letter.step][NARROW_LETTER] > 0.3);
       return Math.abs(centre.step - letter.step) <= (narrow ? 0 : isWide(letter) ? REACH : 1);
     };

@@ -7,9 +7,12 @@ export const SECOND_READERS = {
   fr: { language: "fra", needed: /[À-ÿœ«»’']/ },
 };
 const LEGIBLE = 0.6;
+/** Tesseract can report part of a syllable a second time, on its own. */
+const LONE_JAMO = /[\u3131-\u318e]/;
 
 /** Tesseract's words, but with PP-OCR's amount and paper size, since PP-OCR reads digits and capitals better. */
-export function secondOpinion(first, second, { needed }) {
+export function secondOpinion(first, reading, { needed }) {
+  const second = reading.filter(({ text }) => !LONE_JAMO.test(text));
   if (!needed.test(textOf(second)) || confidenceOf(second) < LEGIBLE) return first;
   if (!/\d/.test(textOf(first))) return second.filter(({ text }) => !/\d/.test(text));
   const [amount, rival] = [first, second].map((letters) => /[¥￥]?\d[\d,. ]*00/.exec(textOf(letters)));
