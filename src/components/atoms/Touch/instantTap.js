@@ -3,23 +3,29 @@
 const SLOP = 10;
 const SCROLL_SETTLE_MS = 150;
 
-let scrolledAt = -Infinity;
+let lastScroll = null;
 let start = null;
 
-document.addEventListener("scroll", ({ timeStamp }) => (scrolledAt = timeStamp), { capture: true, passive: true });
+document.addEventListener("scroll", ({ target, timeStamp }) => (lastScroll = { target, timeStamp }), {
+  capture: true,
+  passive: true,
+});
+
+// A touch that stops a gliding list is not a tap on what is in it. One on Complete, outside the list, is.
+const isGliding = ({ button, timeStamp }) =>
+  lastScroll?.target.contains(button) && lastScroll.timeStamp > timeStamp - SCROLL_SETTLE_MS;
 
 export const instantTap = {
   onTouchStart({ touches, timeStamp, currentTarget }) {
-    // A touch that stops a gliding list is not a tap.
-    const plain = touches.length === 1 && timeStamp - scrolledAt > SCROLL_SETTLE_MS;
-    start = plain ? { x: touches[0].clientX, y: touches[0].clientY, timeStamp, button: currentTarget } : null;
+    start =
+      touches.length === 1 ? { x: touches[0].clientX, y: touches[0].clientY, timeStamp, button: currentTarget } : null;
   },
 
   onTouchEnd(event) {
     const { clientX, clientY } = event.changedTouches[0];
     const tapped =
       start?.button === event.currentTarget &&
-      scrolledAt < start.timeStamp &&
+      !isGliding(start) &&
       Math.hypot(clientX - start.x, clientY - start.y) < SLOP;
     start = null;
     // With the keyboard up, the browser's own click is what puts it away.
