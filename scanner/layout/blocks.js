@@ -10,12 +10,13 @@ const CLOSED = /[」』】》]$/;
 function continues(last, next, textSoFar) {
   const [a, b] = [last, next].map(({ box }) => inFlow(box, last.vertical));
   const open = UNCLOSED.test(textSoFar);
+  const closes = open && CLOSED.test(next.text) && !/[「『【《]/.test(next.text);
   const size = Math.min(last.size, next.size);
   if (
     next.beside ||
     last.beside ||
-    !setAlike(last, next, open ? 1.5 : 1.28) ||
-    colourGap(last.ground, next.ground) > 60 + 200 * last.clutter
+    !(closes || setAlike(last, next, open ? 1.5 : 1.28)) ||
+    (!closes && colourGap(last.ground, next.ground) > 60 + 200 * last.clutter)
   )
     return false;
   // 新刊 above セット is one name, though 新刊 alone is a badge.

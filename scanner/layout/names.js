@@ -34,6 +34,8 @@ const EVIDENCE = {
   inHeader: -3.6,
   overArt: -1.5,
   unsure: -4,
+  /** A sentence's length in ordinary type. */
+  wordy: -0.9,
   oneLetter: -2.5,
   twoLetters: -0.6,
   /** For each letter past the length of a long title. */
@@ -117,9 +119,10 @@ export function judgeNames(blocks, tags, page) {
         (other) => other !== block && alike(other.name, name) && distance(other.box, box) < widthOf(page) / 2,
       ),
       underTitle: titles.some((title) => follows(block, title, tags)),
-      inHeader: inHeader(block),
+      inHeader: !SET.test(name) && inHeader(block),
       overArt: block.clutter,
       unsure: Math.max(0, 0.8 - Math.min(...block.lines.map(({ confidence = 1 }) => confidence))),
+      wordy: letters > 9 && size < 1.1 * usualSize && !isQuoted(text) && /\p{Script=Hiragana}/u.test(name),
       oneLetter: letters < 2,
       twoLetters: letters === 2 && block.kind !== "badge",
       long: Math.max(0, letters * (/[a-z]{3}/.test(name) ? 0.5 : 1) - LONG_TITLE),

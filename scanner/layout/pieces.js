@@ -58,7 +58,8 @@ function attachLabel(tag, texts) {
     const gap = sameRow(box, tag.box) && box.left < tag.box.left ? gapX(box, tag.box) / tag.size : Infinity;
     return isVariant(text)
       ? gap < 3
-      : gap < 1 && (kind === "label" || priceLabelLetters(text) > (size < 0.8 * tag.size ? 0 : 1));
+      : gap < 1 &&
+          (kind === "label" || priceLabelLetters(text) > (size < 0.8 * tag.size || text.startsWith("会") ? 0 : 1));
   });
   if (!label) return;
   label.kind = "label";

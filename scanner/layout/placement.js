@@ -14,6 +14,8 @@ const COST = {
   offColumn: 0.7,
   unaligned: 0.5,
   priceBetween: 2.8,
+  /** For text over art when its price is not, as a title on a cover is. */
+  onCover: 1.6,
   otherCard: 1.9,
   ruleBetween: 1.9,
   /** For each halving of a name's size below half that of its price. */
@@ -54,6 +56,11 @@ export function placementCosts(slots, page, cards) {
     const near = position + dwarfed + COST.priceBetween * Math.min(between, 2) + (block.beside ? COST.anotherLine : 0);
     // Looking for rules reads the picture, which is not worth it for a pair that is already out of the running.
     const ruled = near < 6 && cards.ruledApart(block.box, slot.box);
-    return near + COST.otherCard * (1 - sharedGround(slot, block)) + (ruled ? COST.ruleBetween : 0);
+    return (
+      near +
+      COST.onCover * Math.max(0, block.clutter - slot.clutter) +
+      COST.otherCard * (1 - sharedGround(slot, block)) +
+      (ruled ? COST.ruleBetween : 0)
+    );
   };
 }

@@ -16,7 +16,7 @@ const FREE =
 
 // A discount, a banknote or a threshold, or an old price with an arrow to the new one.
 const NOT_A_PRICE_AFTER =
-  /^ ?(?:引|割|OFF|オフ|お[得ト]|おと|札|礼|机|杜|玉|王|硬貨|以[上下内]|未満|ごと|毎|分|相当|単位|まで|安|[→⇒]|のところ|할인|이상|优惠|纸币|bills?|notes?|coins?|de r[ée]duction)/i;
+  /^ ?(?:引|割|OFF|オフ|お[得ト]|おと|札|礼|机|杜|玉|王|硬貨|以|未満|ごと|毎|分|相当|単位|まで|安|[→⇒]|のところ|할인|이상|优惠|纸币|bills?|notes?|coins?|de r[ée]duction)/i;
 const NOT_A_PRICE_BEFORE =
   /(?:通常(?:価格|合計)?|単品合計|総額|(?:通販|書店|委託)(?:価格|では?|は)?|送料|手数料|税抜|save|\+)[ :(]*$/i;
 // An amount that runs straight on into a sentence, as in 100円玉があると助かります with its 玉 misread.

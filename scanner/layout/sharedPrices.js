@@ -33,7 +33,7 @@ export function namesSharing(pair, pairs, blocks) {
       ["title", "bullet"].includes(block.kind) &&
       block.merit > LEAST_MERIT &&
       !block.inHeader &&
-      block.clutter < 0.6 &&
+      block.clutter < 0.6 + pair.slot.clutter &&
       !pairs.some((other) => !other.slot.shared && other.block && alike(other.block.name, block.name)) &&
       !claimed.some((area) => within(block.box, area)) &&
       !shared.some((other) => other !== pair && other.block === block) &&

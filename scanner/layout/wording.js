@@ -32,7 +32,7 @@ const SPEC_PARTS = anyOf(String.raw`
   [全共총]\s?\d+\s?[\p{Script=Han}종]類? \d+(?:枚|個|冊)(?:入り?|組|つづり) \d+曲(?:入り|収録)? \d+\s?tracks? \d+万字 \d+(?:[~〜-]\d+)?人用 約\d+分
   20\d\d[年/.]\S*発行 R-?18G? 18禁 成人向け? 全年[齢龄](?:向け|対象)?`);
 const SPEC_WORDS = anyOf(String.raw`
-  本文 表紙(?:込み)? 正方形 フルカラー モノクロ カラー 全彩 オフセット オンデマンド コピー本? 中綴じ 無線綴じ 両面 ランダム サイズ 漫画 まんが マンガ 小説 イラスト[本集]? 画集 文[庫库]
+  本文 表紙(?:込み)? 正方形 フルカラー モノクロ カラー 全彩 オフセット オンデマンド コピー本? 中綴じ 無線綴じ 両面 ラン.?ム フリー(?=サイズ) サイズ 漫画 まんが マンガ 小説 イラスト[本集]? 画集 文[庫库]
   full\s?colou?r couleur b&w`);
 const GENRE_WORDS = anyOf(String.raw`
   オールキャラ ギャグ シリアス ほのぼの 現パロ 創作 百合 BL 評論 短編集? オリジナル 同人誌 本 \d(?:st|nd|rd|th) original illustrations? fan art book full mini album comic`);
@@ -61,7 +61,8 @@ const HEADING =
   /^[\p{P}\p{S}\s]*(?:本日の)?(?:お?品書き?|おしながき|oshinagaki|(?:頒布物?|既刊|新刊|作品)一覧|頒布物|メニュー|menu|price ?list|line ?up|goods|books?|items?|info(?:rmation)?|sample|見本|サンプル|(?:既刊|新刊)?[・&]?グッズ|その他|タイトル|品名|区分|仕様|お願い|お知らせ|ご?注意(?:事項)?|(?:セット|収録)?内容|品书|菜单|메뉴)[\p{P}\p{S}\s]*$/iu;
 const NOTICE =
   /^[※*]|ください|下さい|円以上|円[札玉]|助かり|遠慮|お願い|ません|残部|お一人|おひとり|購入制限|[部冊点個限]まで|通販|お?支払|決済|キャッシュレス|paypay|ご自由に|[釣お][り銭つ]{2}|年齢確認|身分証|取り置き|please|merci|cash only|限购/i;
-const PROSE = /[。、,]$|(?:です|ます|でした|ました|である|ている|お?話|物語|など|収録|습니다)[!。…♪]*$|[a-z]{2}\.$/;
+const PROSE =
+  /[。、,]$|。.{3}|(?:です|ます|でした|ました|である|ている|お?話|物語|など|収録|습니다)[!。…♪]*$|[a-z]{2}\.$/;
 const BULLET = /^(?:[・·•●○◆◇■□▶▷★☆◎+-]|[①-⑳]|\d\d?[.)] ?(?=\D))\s*/;
 const PAIRING = /^\S{1,8} ?[×✕] ?\S{1,10}$/u;
 const QUOTED = /[「『【《〈«“]\s*(.{2,}?)\s*(?:[」』】》〉»”]|$)/u;
@@ -93,11 +94,13 @@ export const isQuoted = (text) => /[「『【《«]|[」』】》»]$/.test(text
 export const isVariant = (text) =>
   letterCount(text) > 0 &&
   (VARIANT.test(text.replace(/^[※・]|[:\s]+$/g, "").trim()) ||
-    (letterCount(text) <= 6 && /版$|のみ$|^DL|電子$|付き$/.test(text.trim())));
+    (letterCount(text) <= 6 && /版の?$|^紙[+]|のみ$|^DL|電子$|付き$/.test(text.trim())));
 
 /** How many letters of 会場頒価 or the like a short run of kanji holds. Such small type is often half misread. */
 export const priceLabelLetters = (text) =>
-  /^[\p{Script=Han}\P{L}]{1,5}$/u.test(text.trim()) ? (text.match(/[会場场頒颁布価值値格]/g)?.length ?? 0) : 0;
+  /^(?:[\p{Script=Han}\P{L}]{1,5}|.?(?:会場|頒布)[頒価].{0,2})$/u.test(text.trim())
+    ? (text.match(/^会|会(?=[場场])|[場场頒颁布価值値格]/g)?.length ?? 0)
+    : 0;
 
 /** Text beside a price, without words such as 会場頒価 that only say that it is one. */
 export const withoutPriceLabel = (text) =>
