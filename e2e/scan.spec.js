@@ -121,6 +121,7 @@ test("a corrupt, unsupported or oversized file is explained, and manual entry st
   for (const [bad, message] of [
     [file(Buffer.from("not a picture")), damaged],
     [file(await blank(9000, 8000), "image/png"), large],
+    [file((await sharp(MENU).jpeg().toBuffer()).subarray(0, 10_000)), damaged],
     [file(Buffer.from("%PDF-1.7"), "application/pdf"), damaged],
     [file(Buffer.concat([await readFile(MENU), Buffer.alloc(30_000_000)]), "image/png"), large],
     [file(await sharp(MENU).tiff().toBuffer(), "image/tiff"), damaged],

@@ -1,6 +1,6 @@
 // The built scanner page on its own, from file:// as on a phone, and the scan command that drives it.
 import { spawnSync } from "node:child_process";
-import { readFile } from "node:fs/promises";
+import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { expect, test } from "@playwright/test";
 import sharp from "sharp";
@@ -109,8 +109,11 @@ for (const [lang, script, name, price] of [
   });
 }
 
-test("the scan command prints a line for each file, and goes on after a bad one", () => {
-  const { stdout, status } = spawnSync("node", [join(root, "scripts/scan.js"), "missing.png", "menu.png"], {
+test("the scan command prints a line for each file, and goes on after a bad one", async () => {
+  const cutOff = test.info().outputPath("cut-off.jpg");
+  const jpeg = await sharp(MENU).jpeg().toBuffer();
+  await writeFile(cutOff, jpeg.subarray(0, jpeg.length / 2));
+  const { stdout, status } = spawnSync("node", [join(root, "scripts/scan.js"), "missing.png", cutOff, "menu.png"], {
     env: { ...process.env, INIT_CWD: FIXTURES },
     encoding: "utf8",
   });
@@ -121,6 +124,7 @@ test("the scan command prints a line for each file, and goes on after a bad one"
       .map((line) => JSON.parse(line)),
   ).toEqual([
     { file: "missing.png", rows: [], error: expect.stringContaining("no such file"), ms: expect.any(Number) },
+    { file: cutOff, rows: [], error: SCAN_ERRORS.unreadable, ms: expect.any(Number) },
     { file: "menu.png", rows: ROWS, ms: expect.any(Number) },
   ]);
   expect(status).toBe(1);

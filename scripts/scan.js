@@ -3,6 +3,7 @@ import { readFile, stat } from "node:fs/promises";
 import { resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { chromium } from "@playwright/test";
+import sharp from "sharp";
 import { MENU_LANGUAGES, SCAN_ERRORS, SCAN_LIMITS } from "../core/menuProtocol.js";
 import { buildScanner } from "./build-scanner.js";
 import { launchOptions } from "./chromium.js";
@@ -23,8 +24,14 @@ function readArguments() {
 
 async function scanFile(scan, path, lang) {
   if ((await stat(path)).size > SCAN_LIMITS.bytes) throw new Error(SCAN_ERRORS.tooLarge);
-  const message = await scan(await readFile(path), lang);
+  const bytes = await readFile(path);
+  const message = await scan(bytes, lang);
   if (message.type === "error") throw new Error(message.code);
+  // The page draws as much of a cut-off file as there is, which would pass half a menu off as all of it.
+  await sharp(bytes, { failOn: "truncated" })
+    .resize(8)
+    .toBuffer()
+    .catch(() => Promise.reject(new Error(SCAN_ERRORS.unreadable)));
   return message.rows.map(({ name, price }) => ({ name, price }));
 }
 
