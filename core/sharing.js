@@ -25,7 +25,7 @@ export const PASSPHRASE_LENGTH = 10;
 export const formatPassphrase = (phrase) => `${phrase.slice(0, 5)}-${phrase.slice(5)}`;
 
 /** Forgives case, width, spaces, hyphens (an IME types ー for one), and O, I or L for a digit. */
-export const normalisePassphrase = (typed) =>
+const normalisePassphrase = (typed) =>
   typed
     .normalize("NFKC")
     .toUpperCase()

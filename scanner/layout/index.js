@@ -17,6 +17,8 @@ const LAYOUT_LIMITS = { lines: 400, letters: 200, prices: 100 };
 
 const SURE = { score: 0, lead: 0.8, confidence: 0.85 };
 const ALTERNATIVES = 4;
+/** Below this a block is plainly a spec or a label, and is not offered as another name. */
+const LEAST_MERIT = -3.5;
 
 const clip = (name) => [...name].slice(0, LIMITS.name).join("");
 
@@ -35,7 +37,7 @@ function rowsOf(pair, pairs, blocks) {
     alternatives: [
       ...new Set([
         ...(named?.lines.length > 1 ? [named.lines[0].text] : []),
-        ...rivals.map((rival) => rival.block.name),
+        ...rivals.filter((rival) => rival.block.merit > LEAST_MERIT).map((rival) => rival.block.name),
       ]),
     ]
       .filter(Boolean)

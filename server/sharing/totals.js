@@ -1,7 +1,7 @@
 const SUMS = ["count", "items", "total", "cash"];
 
 /** `version` rises with every change, so that a device can tell which of two answers is newer. */
-export const NO_TOTALS = { version: 0, count: 0, items: 0, total: 0, cash: 0 };
+const NO_TOTALS = { version: 0, count: 0, items: 0, total: 0, cash: 0 };
 
 /** Adds each `{sale, sign, change}` to its event's totals, which therefore cost the same however many sales exist. */
 export function addToTotals(trx, entries) {

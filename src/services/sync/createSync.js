@@ -9,7 +9,7 @@ import { createSession, joinSession, pullSession, pushLeaves, removeMember } fro
 import { pushSnapshot } from "./snapshot.js";
 
 /** What a round can fetch. Every round sends the whole outbox. */
-export const EVERYTHING = ["session", "sales", "reservations"];
+const EVERYTHING = ["session", "sales", "reservations"];
 
 const ORIGIN = { origin: "sync" };
 

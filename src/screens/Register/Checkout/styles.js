@@ -26,6 +26,7 @@ export const useStyles = makeStyles(({ colors }) => {
       flex: 1,
       justifyContent: "center",
       paddingHorizontal: space.m,
+      paddingBottom: 3,
       borderRadius: 10,
       borderWidth: 1,
       borderColor: colors.outline,
