@@ -27,5 +27,8 @@ async function send() {
   await db.write(dropUsageBatch);
 }
 
-/** Counts this launch and sends the counts so far. Call it once, at a cold start. */
-export const startUsage = () => count(LAUNCH).then(send).catch(ignore);
+/** Counts this launch and, unless it began before onboarding, sends the counts so far. Call it once, at a cold start. */
+export const startUsage = ({ onboarded }) =>
+  count(LAUNCH)
+    .then(() => onboarded && send())
+    .catch(ignore);

@@ -4,7 +4,7 @@ import { getIdentity } from "../services/identity";
 import { watchInstallation } from "../services/installation";
 import { startSync } from "../services/sync";
 import { startUsage } from "../services/usage";
-import { refreshBooth, watchBooth } from "./booth";
+import { refreshBooth, useBooth, watchBooth } from "./booth";
 import { loadCarts, watchCarts } from "./cart";
 import { loadPreferences } from "./preferences";
 import { watchQueries } from "./queries";
@@ -32,10 +32,11 @@ const FIRST_PAINT_MS = 300;
 
 /** Starts what can wait until the first screen has been drawn. Returns a function that calls it off. */
 export function startBackgroundWork() {
+  const onboarded = useBooth.getState().ownCircle !== null;
   const timer = setTimeout(() => {
     watchInstallation();
     startSync();
-    startUsage();
+    startUsage({ onboarded });
   }, FIRST_PAINT_MS);
   return () => clearTimeout(timer);
 }
