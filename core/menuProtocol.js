@@ -23,4 +23,7 @@ export const SCAN_ERRORS = {
   engine: "engine-failed",
 };
 
+/** Pictures are read at this many pixels on their longer side, where small print on an A4 sheet is still legible. */
+export const LONGEST_SIDE = 2000;
+
 export const SCAN_LIMITS = { bytes: 30_000_000, pixels: 64_000_000 };

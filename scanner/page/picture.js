@@ -1,7 +1,5 @@
-import { SCAN_ERRORS, SCAN_LIMITS } from "../../core/menuProtocol.js";
+import { LONGEST_SIDE, SCAN_ERRORS, SCAN_LIMITS } from "../../core/menuProtocol.js";
 
-/** Small print on an A4 sheet is still legible at this size. */
-const LONGEST_SIDE = 2000;
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 
 export class PictureError extends Error {

@@ -5,11 +5,9 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 import { AppError } from "../../../core/errors";
-import { SCAN_ERRORS, SCAN_LIMITS } from "../../../core/menuProtocol";
+import { LONGEST_SIDE, SCAN_ERRORS, SCAN_LIMITS } from "../../../core/menuProtocol";
 import { shrinkPicture } from "../../services/shrinkPicture";
 
-/** Both the recogniser and the cloud model read at this size. */
-const LONGEST_SIDE = 2000;
 const JPEG_QUALITY = 0.92;
 
 const SOURCES = {
